@@ -1,0 +1,66 @@
+import expo from 'eslint-config-expo/flat.js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import typescript from 'typescript-eslint';
+
+const notInHermes = [
+  { property: 'toSorted' },
+  { property: 'toBase64' },
+  { object: 'Object', property: 'groupBy' },
+  { object: 'Map', property: 'groupBy' },
+  { object: 'Uint8Array', property: 'fromBase64' },
+  ...['Segmenter', 'PluralRules', 'RelativeTimeFormat', 'ListFormat'].map((property) => ({
+    object: 'Intl',
+    property,
+  })),
+].map((use) => ({ ...use, message: 'Hermes, which runs the app on phones, lacks this.' }));
+
+export default defineConfig(
+  globalIgnores([
+    '**/{.cache,.expo,coverage,dist,test-results}',
+    'dev/public/vendor',
+    'frontend/{android,ios}',
+  ]),
+  expo,
+  typescript.configs.recommended,
+  {
+    // TypeScript and dependency-cruiser check imports, in a fraction of the time.
+    rules: Object.fromEntries(
+      [
+        'default',
+        'export',
+        'named',
+        'namespace',
+        'no-duplicates',
+        'no-named-as-default',
+        'no-named-as-default-member',
+        'no-unresolved',
+      ].map((rule) => [`import/${rule}`, 'off']),
+    ),
+  },
+  {
+    files: ['{backend,bench,core,dev,frontend,pack,schemas}/**/*.{ts,tsx}'],
+    ignores: ['**/__tests__/**'],
+    languageOptions: { parserOptions: { project: './tsconfig.json' } },
+    rules: {
+      'no-duplicate-imports': 'error',
+      '@typescript-eslint/consistent-type-imports': ['error', { fixStyle: 'inline-type-imports' }],
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/no-floating-promises': 'error',
+    },
+  },
+  {
+    files: ['{core,frontend,schemas}/**/*.{ts,tsx}'],
+    ignores: ['**/__tests__/**'],
+    rules: { 'no-restricted-properties': ['error', ...notInHermes], 'no-eval': 'error' },
+  },
+  {
+    files: ['frontend/src/{components,screens,tools}/**/*.{ts,tsx}'],
+    ignores: ['**/__tests__/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        { selector: 'Literal[value=/^#[0-9a-f]{3,8}$/i]', message: 'Take colours from the theme.' },
+      ],
+    },
+  },
+);

@@ -1,0 +1,5 @@
+export const LIBRARY_FLAGS = {
+  wikipedia: { type: 'string' },
+  factbook: { type: 'string' },
+  lessons: { type: 'string' },
+} as const;

@@ -1,0 +1,139 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import Modal from 'react-native-modal';
+import { useReducedMotion } from 'react-native-reanimated';
+import { corner, MOTION_MS, space } from '../theme/measures';
+import { useLook } from '../theme/theme';
+import { Button } from './Button';
+import { Icon } from './Icon';
+import { Group, Wrap } from './layout';
+import { Row, type RowProps } from './Row';
+import { Text } from './Text';
+import type { OnPress } from './Touchable';
+
+interface DialogProps {
+  title: string;
+  onClose: () => void;
+  /** The main button. Cancel stands beside it. */
+  action?: { label: string; onPress: OnPress; danger?: boolean };
+  closeLabel?: string;
+  children?: ReactNode;
+}
+
+/** A centred dialog, shown for as long as it is mounted: `{open && <Dialog … />}`. */
+export function Dialog({
+  title,
+  onClose,
+  action,
+  closeLabel = 'Cancel',
+  children,
+}: DialogProps): ReactNode {
+  const { colors } = useLook();
+  const duration = useReducedMotion() ? 1 : MOTION_MS;
+  return (
+    <Modal
+      isVisible
+      aria-label={title}
+      animationIn="fadeIn"
+      animationInTiming={duration}
+      backdropTransitionInTiming={duration}
+      backdropOpacity={0.55}
+      onBackdropPress={onClose}
+      onBackButtonPress={onClose}
+      style={styles.modal}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.centre}>
+        <View style={[styles.box, { backgroundColor: colors.page, borderColor: colors.line }]}>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <Text role="heading" aria-level={2} size="heading">
+              {title}
+            </Text>
+            {children}
+            <Wrap style={styles.buttons}>
+              <Button grow kind="grey" label={closeLabel} onPress={onClose} />
+              {action && (
+                <Button
+                  grow
+                  kind={action.danger ? 'danger' : 'primary'}
+                  label={action.label}
+                  onPress={action.onPress}
+                />
+              )}
+            </Wrap>
+          </ScrollView>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+interface DeleteProps extends Pick<DialogProps, 'title' | 'onClose'> {
+  /** Names all that goes. */
+  message: string;
+  label?: string;
+  onDelete: () => void;
+}
+
+/** Asks before something is destroyed. Either answer closes it. */
+export function DeleteDialog({
+  message,
+  label = 'Delete',
+  onDelete,
+  ...dialog
+}: DeleteProps): ReactNode {
+  function confirm(): void {
+    dialog.onClose();
+    onDelete();
+  }
+  return (
+    <Dialog {...dialog} action={{ label, onPress: confirm, danger: true }}>
+      <Text tone="soft">{message}</Text>
+    </Dialog>
+  );
+}
+
+export interface Choice extends Pick<RowProps, 'detail' | 'leading' | 'tone' | 'disabled'> {
+  title: string;
+  selected?: boolean;
+  onPress: OnPress;
+}
+
+type ChoiceProps = Omit<DialogProps, 'action'> & { choices: readonly Choice[] };
+
+/** A menu or a picker. Choosing closes it. */
+export function ChoiceDialog({ choices, children, ...dialog }: ChoiceProps): ReactNode {
+  return (
+    <Dialog {...dialog}>
+      {children}
+      <Group>
+        {choices.map(({ selected, onPress, ...row }, index) => (
+          <Row
+            key={index}
+            {...row}
+            aria-label={selected ? `${row.title}, selected` : undefined}
+            mark={selected ? <Icon name="checkmark" tone="accent" /> : null}
+            onPress={() => {
+              dialog.onClose();
+              return onPress();
+            }}
+          />
+        ))}
+      </Group>
+    </Dialog>
+  );
+}
+
+const styles = StyleSheet.create({
+  modal: { marginHorizontal: space.lg, marginVertical: space.huge },
+  centre: { flex: 1, alignItems: 'center', justifyContent: 'center', pointerEvents: 'box-none' },
+  box: {
+    width: '100%',
+    maxWidth: 400,
+    flexShrink: 1,
+    borderWidth: 1,
+    borderRadius: corner.xl,
+    overflow: 'hidden',
+  },
+  content: { padding: 20, gap: space.md },
+  buttons: { marginTop: space.xs },
+});

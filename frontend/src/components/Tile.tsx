@@ -1,0 +1,72 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { corner, space } from '../theme/measures';
+import type { Ground } from '../theme/palettes';
+import { useLook, useTextZoom } from '../theme/theme';
+import { Emoji } from './Icon';
+import { Text } from './Text';
+import { Touchable, type OnPress } from './Touchable';
+
+/** Lays tiles out in columns, fewer of them as the text grows. */
+export function Tiles({ children }: { children: ReactNode }): ReactNode {
+  return <View style={styles.grid}>{children}</View>;
+}
+
+interface TileProps {
+  emoji: string;
+  title: string;
+  detail?: string;
+  ground: Ground;
+  disabled?: boolean;
+  onPress: OnPress;
+}
+
+export function Tile({ emoji, title, detail, ground, ...rest }: TileProps): ReactNode {
+  const look = {
+    backgroundColor: useLook().colors[ground],
+    minWidth: Math.min(128 * useTextZoom(), 280),
+  };
+  return (
+    <Touchable {...rest} style={[styles.tile, look]}>
+      <Emoji size={30}>{emoji}</Emoji>
+      <Text bold>{title}</Text>
+      {!!detail && (
+        <Text size="small" tone="soft">
+          {detail}
+        </Text>
+      )}
+    </Touchable>
+  );
+}
+
+interface FigureProps {
+  figure: string | number;
+  label: string;
+  ground: Ground;
+}
+
+export function FigureTile({ figure, label, ground }: FigureProps): ReactNode {
+  const look = {
+    backgroundColor: useLook().colors[ground],
+    minWidth: Math.min(104 * useTextZoom(), 280),
+  };
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={`${label}: ${figure}`}
+      style={[styles.tile, styles.figure, look]}
+    >
+      <Text size="display">{figure}</Text>
+      <Text size="small" tone="soft">
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
+  tile: { flexGrow: 1, flexBasis: '40%', padding: 14, gap: 2, borderRadius: corner.xl },
+  figure: { flexBasis: '26%' },
+});

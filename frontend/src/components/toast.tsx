@@ -1,0 +1,87 @@
+import type { ReactNode } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+import { corner, space, touch } from '../theme/measures';
+import { useLook } from '../theme/theme';
+import { Button } from './Button';
+import { Text } from './Text';
+
+interface ToastAction {
+  label: string;
+  onPress: () => void;
+}
+
+/** How long a toast with an action, such as Undo, stays. */
+export const ACTION_TOAST_MS = 7000;
+
+export function showToast(message: string, action?: ToastAction): void {
+  Toast.show({
+    text1: message,
+    props: { action },
+    visibilityTime: action ? ACTION_TOAST_MS : 3500,
+  });
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+function Bubble({
+  text1,
+  isVisible,
+  hide,
+  props,
+}: ToastConfigParams<{ action?: ToastAction }>): ReactNode {
+  const { colors } = useLook();
+  const { action } = props;
+  if (!isVisible) return null;
+  return (
+    <View
+      role="status"
+      style={[styles.bubble, { backgroundColor: colors.raised, borderColor: colors.edge }]}
+    >
+      <View style={styles.message}>
+        <Text bold>{text1}</Text>
+      </View>
+      {action && (
+        <Button
+          kind="plain"
+          label={action.label}
+          onPress={() => {
+            hide();
+            action.onPress();
+          }}
+        />
+      )}
+    </View>
+  );
+}
+
+const config: ToastConfig = { success: (params) => <Bubble {...params} /> };
+
+/** High enough to clear the tab bar and a screen's main button. */
+const CLEARANCE = 148;
+
+export function ToastHost(): ReactNode {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Toast config={config} position="bottom" bottomOffset={bottom + CLEARANCE} swipeable={false} />
+  );
+}
+
+const styles = StyleSheet.create({
+  bubble: {
+    maxWidth: '92%',
+    minHeight: touch.roomy,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderWidth: 1,
+    borderRadius: corner.lg,
+    boxShadow: '0 4px 16px rgba(0, 0, 0, 0.2)',
+    pointerEvents: 'box-none',
+  },
+  message: {
+    flexShrink: 1,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+    pointerEvents: 'none',
+  },
+});

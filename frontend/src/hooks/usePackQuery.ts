@@ -1,0 +1,37 @@
+import type { SqlReader } from '@chalkpack/core/ports';
+import { explain } from '@chalkpack/core/refusal';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { usePack } from './usePack';
+
+export interface PackQuery<Data> {
+  /** The last result, which stays while a newer one loads. */
+  data: Data | undefined;
+  loading: boolean;
+  /** In the user's words. */
+  error: string | null;
+}
+
+/** Reads from the pack, and again whenever `key` changes. A late, older result is dropped. */
+export function usePackQuery<Data>(
+  key: readonly unknown[],
+  read: (db: SqlReader) => Promise<Data>,
+): PackQuery<Data> {
+  const { db } = usePack();
+  const wanted = JSON.stringify(key);
+  const [result, setResult] = useState<{ key: string; data?: Data; error?: string }>();
+  const run = useEffectEvent(read);
+
+  useEffect(() => {
+    if (!db) return;
+    let current = true;
+    run(db).then(
+      (data) => current && setResult({ key: wanted, data }),
+      (error: unknown) => current && setResult({ key: wanted, error: explain(error) }),
+    );
+    return () => {
+      current = false;
+    };
+  }, [db, wanted]);
+
+  return { data: result?.data, loading: result?.key !== wanted, error: result?.error ?? null };
+}

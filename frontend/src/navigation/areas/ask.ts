@@ -1,0 +1,3 @@
+import { AskScreen } from '../../screens/ask/AskScreen';
+
+export const askScreens = { Ask: AskScreen };

@@ -1,0 +1,3 @@
+import { PracticeScreen } from '../../screens/practice/PracticeScreen';
+
+export const practiceScreens = { Practice: PracticeScreen };

@@ -1,0 +1,3 @@
+import { ScanScreen } from '../../screens/scan/ScanScreen';
+
+export const scanScreens = { Scan: ScanScreen };

@@ -1,0 +1,3 @@
+import { TeacherHomeScreen } from '../../screens/teacher/TeacherHomeScreen';
+
+export const teacherScreens = { TeacherHome: TeacherHomeScreen };

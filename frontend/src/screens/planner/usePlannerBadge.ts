@@ -1,0 +1,3 @@
+export function usePlannerBadge(): string | undefined {
+  return undefined;
+}

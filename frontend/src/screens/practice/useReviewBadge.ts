@@ -1,0 +1,3 @@
+export function useReviewBadge(): string | undefined {
+  return undefined;
+}

@@ -1,0 +1,3 @@
+import type { AlertServices } from '../alerts';
+
+export const alertServices: AlertServices = {};

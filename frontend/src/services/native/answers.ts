@@ -1,0 +1,5 @@
+import type { AnswerServices } from '../answers';
+
+export function answerServices(backendUrl: string): AnswerServices {
+  return { backendUrl };
+}

@@ -1,0 +1,46 @@
+import { setStringAsync } from 'expo-clipboard';
+import Constants from 'expo-constants';
+import { CryptoDigestAlgorithm, digest, randomUUID } from 'expo-crypto';
+import * as Device from 'expo-device';
+import { getDocumentAsync } from 'expo-document-picker';
+import { File, Paths } from 'expo-file-system';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { shareAsync } from 'expo-sharing';
+import { openBrowserAsync } from 'expo-web-browser';
+import { Linking, Share } from 'react-native';
+import type { SystemServices } from '../services';
+
+export const systemServices: SystemServices = {
+  sha256: (bytes) => digest(CryptoDigestAlgorithm.SHA256, bytes as Uint8Array<ArrayBuffer>),
+  newId: randomUUID,
+  now: () => new Date(),
+  random: Math.random,
+  device: {
+    model: Device.modelName ?? 'Unknown phone',
+    system: `${Device.osName} ${Device.osVersion}`,
+    appVersion: Constants.expoConfig?.version ?? '',
+    totalMemory: Device.totalMemory,
+  },
+  async pickFile() {
+    // Android gives one kind of file several types, and a filter would grey some out.
+    const [asset] = (await getDocumentAsync({ type: '*/*' })).assets ?? [];
+    if (!asset) return null;
+    const file = new File(asset.uri);
+    return { name: asset.name, size: file.size, uri: asset.uri, read: () => file.bytes() };
+  },
+  async shareFile({ name, mimeType, bytes }) {
+    const file = new File(Paths.cache, name);
+    file.write(bytes);
+    await shareAsync(file.uri, { mimeType });
+  },
+  shareText: async (message) => void (await Share.share({ message })),
+  copyText: async (text) => void (await setStringAsync(text)),
+  openLink: async (url) => void (await openBrowserAsync(url)),
+  openSystemSettings: () => Linking.openSettings(),
+  keepAwake() {
+    const tag = randomUUID();
+    // Both reject while Android has no activity, when there is no screen to keep on.
+    activateKeepAwakeAsync(tag).catch(() => {});
+    return () => void deactivateKeepAwake(tag).catch(() => {});
+  },
+};

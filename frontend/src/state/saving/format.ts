@@ -1,0 +1,54 @@
+import { Refusal } from '@chalkpack/core/refusal';
+import {
+  collections,
+  type CollectionName,
+  type Records,
+} from '@chalkpack/schemas/records/collections';
+import { NO_RECORDS } from '../records';
+
+/** Records as they were stored, by collection, before any check. */
+export type RawRecords = Record<string, unknown[]>;
+export type Migration = (records: RawRecords) => RawRecords;
+
+/** The first turns format 1 into format 2, and so on. Adding one raises the format version. */
+export const MIGRATIONS: readonly Migration[] = [];
+
+export function formatVersion(migrations: readonly Migration[] = MIGRATIONS): number {
+  return migrations.length + 1;
+}
+
+export class NewerFormat extends Refusal {
+  constructor() {
+    super('This was saved by a newer Chalkpack. Update the app to open it.');
+  }
+}
+
+export interface Unreadable {
+  collection: string;
+  json: string;
+}
+
+/** Brings stored records up to today's format, and checks each by itself. */
+export function upgrade(
+  raw: RawRecords,
+  version: number,
+  migrations: readonly Migration[] = MIGRATIONS,
+): { records: Records; unreadable: Unreadable[] } {
+  if (version > formatVersion(migrations)) throw new NewerFormat();
+  const migrated = migrations.slice(version - 1).reduce((data, migrate) => migrate(data), raw);
+  let records = NO_RECORDS;
+  const unreadable: Unreadable[] = [];
+  for (const [collection, stored] of Object.entries(migrated)) {
+    const schema = Object.hasOwn(collections, collection)
+      ? collections[collection as CollectionName]
+      : undefined;
+    const byId = new Map<string, unknown>();
+    for (const candidate of stored) {
+      const record = schema?.safeParse(candidate).data;
+      if (record && !byId.has(record.id)) byId.set(record.id, record);
+      else unreadable.push({ collection, json: JSON.stringify(candidate) });
+    }
+    if (schema) records = { ...records, [collection]: [...byId.values()] };
+  }
+  return { records, unreadable };
+}

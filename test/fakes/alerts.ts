@@ -1,0 +1,5 @@
+import type { AlertServices } from '@chalkpack/frontend/src/services/alerts';
+
+export function fakeAlertServices(): AlertServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { VoiceServices } from '@chalkpack/frontend/src/services/voice';
+
+export function fakeVoiceServices(): VoiceServices {
+  return {};
+}

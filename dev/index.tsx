@@ -1,0 +1,12 @@
+import { App } from '@chalkpack/frontend/src/App';
+import { registerRootComponent } from 'expo';
+import { createRoot } from 'react-dom/client';
+import { enableScreens } from 'react-native-screens';
+import { Controls } from './controls/Controls';
+import { services } from './standins/services';
+
+// As on a phone, the tabs that are not in use leave the screen instead of lying under it.
+enableScreens();
+
+registerRootComponent(() => <App services={services} />);
+createRoot(document.getElementById('controls')!).render(<Controls />);

@@ -1,0 +1,3 @@
+import type { AlertServices } from '@chalkpack/frontend/src/services/alerts';
+
+export const alertServices: AlertServices = {};

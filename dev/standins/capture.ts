@@ -1,0 +1,3 @@
+import type { CaptureServices } from '@chalkpack/frontend/src/services/capture';
+
+export const captureServices: CaptureServices = {};

@@ -1,0 +1,12 @@
+import type { LaunchOptions } from '@playwright/test';
+import which from 'which';
+
+const NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'chrome'];
+
+/** The Chromium on PATH, or the one that CHROMIUM names. */
+export function chromiumOptions(extraArgs: string[] = []): LaunchOptions {
+  const executablePath =
+    process.env.CHROMIUM ?? NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
+  if (!executablePath) throw new Error('Put Chromium on PATH, or set CHROMIUM to its program.');
+  return { executablePath, args: ['--disable-gpu', '--disable-quic', ...extraArgs] };
+}

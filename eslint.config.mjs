@@ -37,6 +37,7 @@ export default defineConfig(
       ].map((rule) => [`import/${rule}`, 'off']),
     ),
   },
+  { files: ['**/*.cjs'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   {
     files: ['{backend,bench,core,dev,frontend,pack,schemas}/**/*.{ts,tsx}'],
     ignores: ['**/__tests__/**'],

@@ -1,1 +1,5 @@
-export type CaptureServices = object;
+import type { Permission } from './permission';
+
+export interface CaptureServices {
+  cameraPermission: Permission;
+}

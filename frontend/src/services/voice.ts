@@ -1,1 +1,7 @@
-export type VoiceServices = object;
+import type { SpeechInput } from '@chalkpack/core/voice/dictate';
+import type { Permission } from './permission';
+
+export interface VoiceServices {
+  microphonePermission: Permission;
+  speechInput: SpeechInput;
+}

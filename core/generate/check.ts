@@ -1,0 +1,109 @@
+import type { SourcePassage } from '@chalkpack/schemas/answer';
+import { splitSentences } from '../text/sentences';
+import { distortion, type Distortion, type Source } from './faithful';
+import { declines } from './prompt';
+import { isTerm, termKeys, tokenize, type Token } from './tokens';
+
+export interface GeneratedPart {
+  text: string;
+  /** The passage that the text rests on. Null only when there were no passages. */
+  passageId: string | null;
+}
+
+export type Fault = Distortion | 'empty' | 'loop' | 'citation' | 'link';
+export type Verdict = { parts: GeneratedPart[]; fault?: never } | { fault: Fault; parts?: never };
+
+const CITATION = / ?\[(\d+(?:, ?\d+)*)\](?=[.!?]|\s*$|\s*\[|\s+\p{Lu})/gu;
+const LINK = /:\/\/|\bwww\.|\w@\w|\w\.(?:com|org|net|io|app)\b/i;
+/** No passage can vouch for a bare yes or no, so the sentences must speak for themselves. */
+const LEAD_IN = /^(?:answer:|(?:yes|no|sure)[,.!])\s+(.)/i;
+const CLAUSE_END = /;|,? (?=(?:and|but|while|which) )/g;
+
+/**
+ * Checks a model's reply sentence by sentence, and finds the passage behind each. With no passages
+ * only its form can be checked.
+ */
+export function checkWording(reply: string, passages: readonly SourcePassage[]): Verdict {
+  // Brackets that a passage has itself, such as the interval [0, 1], are not citations.
+  const isOwn = (mark: string): boolean => passages.some(({ body }) => body.includes(mark.trim()));
+  const cited = [...reply.matchAll(CITATION)].filter(([mark]) => !isOwn(mark));
+  const numbers = cited.flatMap(([, list]) => list!.split(',').map(Number));
+  if (numbers.some((number) => !passages[number - 1])) return { fault: 'citation' };
+
+  const text = tidy(reply.replace(CITATION, (mark) => (isOwn(mark) ? mark : '')));
+  const sentences = splitSentences(text);
+  if (sentences.length === 0 || declines(text)) return { fault: 'empty' };
+  if (LINK.test(text)) return { fault: 'link' };
+  if (loops(sentences, passages)) return { fault: 'loop' };
+  if (passages.length === 0) return { parts: [{ text, passageId: null }] };
+
+  const sources = passages.flatMap(readSources);
+  const parts: GeneratedPart[] = [];
+  for (const sentence of sentences) {
+    const found = findSource(sentence, sources);
+    if (typeof found === 'string') return { fault: found };
+    const last = parts.at(-1);
+    if (last?.passageId === found.passageId) last.text += ` ${sentence}`;
+    else parts.push({ text: sentence, passageId: found.passageId });
+  }
+  return { parts };
+}
+
+function tidy(reply: string): string {
+  return reply
+    .replaceAll('**', '')
+    .trim()
+    .replace(/^"([^"]*)"$/, '$1')
+    .replace(LEAD_IN, (_all, letter: string) => letter.toUpperCase());
+}
+
+/** A sentence said twice, or words said three times running that no passage has. */
+function loops(sentences: string[], passages: readonly SourcePassage[]): boolean {
+  const said = sentences.map((sentence) =>
+    tokenize(sentence)
+      .map(({ key }) => key)
+      .join(' '),
+  );
+  const [stutter] = /\b(\p{L}.{1,60}? )\1\1/u.exec(sentences.join(' ')) ?? [];
+  return (
+    new Set(said).size < said.length ||
+    (stutter !== undefined && !passages.some(({ body }) => body.includes(stutter)))
+  );
+}
+
+function readSources({ id, title, body }: SourcePassage): Source[] {
+  // A title that names two things does not say which one a sentence is about.
+  const topic = /,| and | or | vs/.test(title) ? [] : [...termKeys(tokenize(title))];
+  let earlier: string[] = [];
+  return splitSentences(body).map((sentence) => {
+    const tokens = tokenize(sentence);
+    const terms = termKeys(tokens);
+    if (!tokens.some(({ pointer }) => pointer)) earlier = [];
+    const context = new Set([...topic, ...earlier]);
+    earlier = [...earlier, ...terms];
+    return { passageId: id, tokens, terms, context };
+  });
+}
+
+/** The sentence that vouches for this one, or for the first half of one that joins two. */
+function findSource(sentence: string, sources: Source[]): Source | Distortion {
+  const whole = bestSource(tokenize(sentence), sources);
+  if (typeof whole !== 'string') return whole;
+  for (const { 0: joint, index } of sentence.matchAll(CLAUSE_END)) {
+    const first = bestSource(tokenize(sentence.slice(0, index)), sources);
+    if (typeof first === 'string') continue;
+    const others = sources.filter((source) => source !== first);
+    const second = bestSource(tokenize(sentence.slice(index + joint.length)), others);
+    if (typeof second !== 'string') return first;
+  }
+  return whole;
+}
+
+function bestSource(claim: Token[], sources: Source[]): Source | Distortion {
+  const shared = ({ terms }: Source): number =>
+    claim.filter((token) => isTerm(token) && terms.has(token.key)).length;
+  const most = Math.max(...sources.map(shared));
+  const closest = sources.filter((source) => shared(source) === most);
+  const faults = closest.map((source) => distortion(claim, source));
+  return closest[faults.indexOf(null)] ?? faults[0] ?? 'strays';
+}

@@ -1,0 +1,28 @@
+import { splitSentences } from '../text/sentences';
+import { factKeys, termKeys, tokenize } from './tokens';
+
+export type Shortfall = 'drops a fact' | 'harder';
+
+const KEPT_SHARE = 0.8;
+
+/** How faithful wording would still serve the student worse than the library answer. */
+export function shortfall(wording: string, libraryAnswer: string): Shortfall | null {
+  const said = termKeys(splitSentences(wording).flatMap(tokenize));
+  const isKept = (sentence: string): boolean => {
+    const facts = [...factKeys(sentence)];
+    const exact = tokenize(sentence).filter(({ kind }) => kind === 'number' || kind === 'name');
+    return (
+      exact.every(({ key }) => said.has(key)) &&
+      facts.filter((key) => said.has(key)).length >= KEPT_SHARE * facts.length
+    );
+  };
+  if (!splitSentences(libraryAnswer).every(isKept)) return 'drops a fact';
+  return difficulty(wording) > difficulty(libraryAnswer) ? 'harder' : null;
+}
+
+/** The Automated Readability Index, which needs no list of syllables. */
+function difficulty(text: string): number {
+  const words = text.match(/[\p{L}\p{N}]+/gu) ?? [];
+  const letters = words.join('').length;
+  return (4.71 * letters) / words.length + (0.5 * words.length) / splitSentences(text).length;
+}

@@ -1,0 +1,117 @@
+import { stemmer } from 'stemmer';
+import { fold } from '../text/fold';
+import vocabulary from './vocabulary.json';
+
+export interface Token {
+  /** The same for every form of a word, and for words that mean the same. */
+  key: string;
+  kind: 'grammar' | 'negation' | 'number' | 'symbol' | 'name' | 'word';
+  /** A word so general that adding it states no new fact. */
+  plain: boolean;
+  /** A word such as "most", without which a claim grows. */
+  hedge: boolean;
+  /** A word such as "it", which stands for something said earlier. */
+  pointer: boolean;
+  /** Counts up at each comma and each joining word. */
+  clause: number;
+}
+
+type WordList = 'articles' | 'grammar' | 'pointers' | 'joints' | 'negations' | 'hedges' | 'plain';
+type Lexicon = Record<WordList, Set<string>> & Record<'alike' | 'numbers', Map<string, string>>;
+
+const PIECE =
+  /(?<![\p{L}\p{N})])[-−]?\d+(?:[.,/:]\d+)*(?:st|nd|rd|th)?|\d+|\p{L}[\p{L}\p{M}\p{N}]*|[,;:()—]|[^\s\p{P}`]|[%/]|(?<= )[-*](?= )/gu;
+
+let lexicon: Lexicon | undefined;
+
+function readLexicon(): Lexicon {
+  const stems = (phrase: string): string => phrase.split(' ').map(stemmer).join(' ');
+  const alike = new Map(
+    vocabulary.alike.flatMap((group) => {
+      const members = group.split(', ').map(stems);
+      return members.map((member) => [member, members[0]!] as const);
+    }),
+  );
+  const words = (list: WordList): Set<string> => new Set(vocabulary[list].split(' '));
+  const keys = (list: WordList): Set<string> =>
+    new Set([...words(list)].map(stemmer).map((stem) => alike.get(stem) ?? stem));
+  return {
+    alike,
+    numbers: new Map(Object.entries(vocabulary.numbers)),
+    articles: words('articles'),
+    grammar: words('grammar'),
+    pointers: words('pointers'),
+    joints: words('joints'),
+    negations: words('negations'),
+    hedges: keys('hedges'),
+    plain: keys('plain'),
+  };
+}
+
+function spelledOut(sentence: string): string {
+  return sentence
+    .replace(/\b(?:cannot|can['’]t|won['’]t)\b/gi, 'can not')
+    .replace(/n['’]t\b/gi, ' not')
+    .replace(/(?<=\p{L})['’](?:s|re|ve|ll|d|m)\b/giu, '')
+    .replace(/\bone (?=of\b|another\b)/gi, '')
+    .replace(/\bper ?cent\b/gi, '%');
+}
+
+/** A sentence as the check compares it. Articles and punctuation are left out. */
+export function tokenize(sentence: string): Token[] {
+  const known = (lexicon ??= readLexicon());
+  const pieces = spelledOut(sentence).match(PIECE) ?? [];
+  const tokens: Token[] = [];
+  let clause = 0;
+  for (let at = 0; at < pieces.length; at++) {
+    const piece = pieces[at]!;
+    const word = fold(piece);
+    const isPause = /^[,;:()—]$/.test(piece);
+    if (isPause || known.joints.has(word)) clause++;
+    if (isPause || known.articles.has(word)) continue;
+
+    const kind = kindOf(piece, word, at === 0, known);
+    let key = word;
+    if (kind === 'negation') key = 'not';
+    else if (kind === 'grammar') key = /^(is|are|was|were)$/.test(word) ? 'is' : word;
+    else if (kind === 'number' || kind === 'symbol') {
+      key = known.numbers.get(word) ?? word.replace(/,(?=\d{3})/g, '').replace('−', '-');
+    } else {
+      const stem = stemmer(word);
+      const phrase = known.alike.get(`${stem} ${stemmer(pieces[at + 1] ?? '')}`);
+      if (phrase) at++;
+      key = phrase ?? known.alike.get(stem) ?? stem;
+    }
+    tokens.push({
+      key,
+      kind,
+      clause,
+      plain: kind === 'word' && known.plain.has(key),
+      hedge: kind === 'word' && known.hedges.has(key),
+      pointer: known.pointers.has(word),
+    });
+  }
+  return tokens;
+}
+
+function kindOf(piece: string, word: string, isFirst: boolean, known: Lexicon): Token['kind'] {
+  if (/^[-−]?\d/.test(piece) || known.numbers.has(word)) return 'number';
+  if (!/^\p{L}/u.test(piece)) return 'symbol';
+  if (known.negations.has(word)) return 'negation';
+  if (known.grammar.has(word)) return 'grammar';
+  return !isFirst && /^\p{Lu}/u.test(piece) ? 'name' : 'word';
+}
+
+/** Whether a token says something about the world. */
+export function isTerm({ kind }: Token): boolean {
+  return kind !== 'grammar' && kind !== 'negation';
+}
+
+export function termKeys(tokens: readonly Token[]): Set<string> {
+  return new Set(tokens.filter(isTerm).map(({ key }) => key));
+}
+
+/** The terms that make a text about one thing and not another. */
+export function factKeys(text: string): Set<string> {
+  return termKeys(tokenize(text).filter(({ plain }) => !plain));
+}

@@ -1,0 +1,34 @@
+import {
+  askModel,
+  askService,
+  type GeneratedAnswer,
+  type Question,
+} from '@chalkpack/core/generate/generate';
+import { selectSettings } from '../settings';
+import type { Thunk } from '../store';
+import { runModel } from './localModel';
+
+/**
+ * Checked wording from the answer service, or else from the model on this phone. Never rejects.
+ * Null, which comes at once when `signal` fires, means that the library answer stands.
+ */
+export function generateAnswer(
+  question: Question,
+  signal: AbortSignal,
+): Thunk<Promise<GeneratedAnswer | null>> {
+  return async (dispatch, getState, { services }) => {
+    const { onlineAnswers, installId } = selectSettings(getState());
+    if (onlineAnswers) {
+      const parts = await askService(services.answerService, question, installId, signal).catch(
+        () => null,
+      );
+      if (parts) return { mode: 'online', parts };
+    }
+    const parts = await askModel(
+      (messages, stop) => dispatch(runModel(messages, stop)),
+      question,
+      signal,
+    ).catch(() => null);
+    return parts && { mode: 'offline', parts };
+  };
+}

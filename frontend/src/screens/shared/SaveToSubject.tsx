@@ -2,13 +2,11 @@ import { plural } from '@chalkpack/core/text/amounts';
 import { splitText } from '@chalkpack/core/text/cut';
 import { NOTE_BODY_LIMIT, type Note, type Subject } from '@chalkpack/schemas/records/notes';
 import { useMemo, type ReactNode } from 'react';
-import { ChoiceDialog } from '../../components/Dialog';
 import { Notice } from '../../components/Notice';
 import { showToast } from '../../components/toast';
-import { useAppDispatch, useAppSelector } from '../../hooks/store';
+import { useAppDispatch } from '../../hooks/store';
 import { saveAsNotes, type NoteDraft } from '../../state/notes';
-import { selectSubjects } from '../../state/subjects';
-import { SubjectGlyph } from './SubjectGlyph';
+import { SubjectPicker } from '../subjects/SubjectPicker';
 
 interface Props {
   draft: NoteDraft;
@@ -20,7 +18,6 @@ interface Props {
 /** Asks which subject a text belongs in, and saves it there. */
 export function SaveToSubject({ draft, onClose, onSaved }: Props): ReactNode {
   const dispatch = useAppDispatch();
-  const subjects = useAppSelector(selectSubjects);
   const count = useMemo(() => splitText(draft.body, NOTE_BODY_LIMIT).length, [draft.body]);
 
   function save(subject: Subject): void {
@@ -30,20 +27,12 @@ export function SaveToSubject({ draft, onClose, onSaved }: Props): ReactNode {
   }
 
   return (
-    <ChoiceDialog
-      title="Save to which subject?"
-      onClose={onClose}
-      choices={subjects.map((subject) => ({
-        title: subject.name,
-        leading: <SubjectGlyph subject={subject.libraryKey} />,
-        onPress: () => save(subject),
-      }))}
-    >
+    <SubjectPicker title="Save to which subject?" onClose={onClose} onPick={save}>
       {count > 1 && (
         <Notice
           message={`This is too long for one note, so it will be ${plural(count, 'note')}.`}
         />
       )}
-    </ChoiceDialog>
+    </SubjectPicker>
   );
 }

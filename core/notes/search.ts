@@ -1,0 +1,54 @@
+import type { Note } from '@chalkpack/schemas/records/notes';
+import { fold } from '../text/fold';
+
+const WORDS_BEFORE_MATCH = 3;
+const EXCERPT_WORDS = 30;
+
+/** An edit makes a new record, so what is kept here can never be out of date. */
+const foldedNotes = new WeakMap<Note, { title: string; body: string }>();
+
+/** The latest edit first. The parts of one long text share a time, and stay in their order. */
+export function newestFirst(notes: readonly Note[]): Note[] {
+  return [...notes].sort((a, b) => +(a.updatedAt < b.updatedAt) - +(a.updatedAt > b.updatedAt));
+}
+
+/** The notes that hold every word of the query; first, those with all of them in the title. */
+export function searchNotes(notes: readonly Note[], query: string): Note[] {
+  const terms = termsOf(query);
+  const byTitle: Note[] = [];
+  const others: Note[] = [];
+  for (const note of notes) {
+    const { title, body } = folded(note);
+    if (!terms.every((term) => title.includes(term) || body.includes(term))) continue;
+    (terms.every((term) => title.includes(term)) ? byTitle : others).push(note);
+  }
+  return [...newestFirst(byTitle), ...newestFirst(others)];
+}
+
+/** The words around the first match, or the opening words when there is none. */
+export function excerpt(body: string, query: string): { word: string; matches: boolean }[] {
+  const terms = termsOf(query);
+  const isMatch = (word: string): boolean => terms.some((term) => foldWords(word).includes(term));
+  const words = body.match(/\S+/g) ?? [];
+  const start = Math.max(0, words.findIndex(isMatch) - WORDS_BEFORE_MATCH);
+  const shown = [...(start > 0 ? ['…'] : []), ...words.slice(start, start + EXCERPT_WORDS)];
+  return shown.map((word) => ({ word, matches: isMatch(word) }));
+}
+
+function termsOf(query: string): string[] {
+  return fold(query).match(/\S+/g) ?? [];
+}
+
+function folded(note: Note): { title: string; body: string } {
+  let text = foldedNotes.get(note);
+  if (!text) {
+    text = { title: foldWords(note.title), body: foldWords(note.body) };
+    foldedNotes.set(note, text);
+  }
+  return text;
+}
+
+/** Folding is slow, and ASCII needs only its case changed. */
+function foldWords(text: string): string {
+  return text.replace(/[^\0-\x7f]+/g, (run) => fold(run) || run.replace(/\S/g, '')).toLowerCase();
+}

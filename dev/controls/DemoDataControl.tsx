@@ -1,5 +1,10 @@
 import type { ReactNode } from 'react';
+import { requestDemoData } from '../demo/request';
 
 export function DemoDataControl(): ReactNode {
-  return null;
+  return (
+    <button type="button" onClick={requestDemoData}>
+      Load a demo class and notes
+    </button>
+  );
 }

@@ -1,0 +1,51 @@
+import { headline } from '@chalkpack/core/text/cut';
+import type { ScanDraft } from '@chalkpack/schemas/records/scan';
+import { useNavigation } from '@react-navigation/native';
+import { format } from 'date-fns/format';
+import { useState, type ReactNode } from 'react';
+import { IconButton } from '../../components/Button';
+import { DeleteDialog } from '../../components/Dialog';
+import { Group, Section } from '../../components/layout';
+import { Row } from '../../components/Row';
+import { useAppDispatch, useRecords } from '../../hooks/store';
+import { discardDraft, draftTitle } from '../../state/scanDrafts';
+import type { Destination } from './destinations';
+
+const nameOf = (draft: ScanDraft): string => headline(draftTitle(draft), 40);
+
+export function DraftList({ sendTo }: { sendTo?: Destination }): ReactNode {
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const drafts = useRecords('scanDrafts');
+  const [doomed, setDoomed] = useState<ScanDraft | null>(null);
+  if (drafts.length === 0) return null;
+  return (
+    <Section title="Not saved yet">
+      <Group>
+        {drafts.toReversed().map((draft) => (
+          <Row
+            key={draft.id}
+            title={nameOf(draft)}
+            detail={format(draft.createdAt, 'MMM d, p')}
+            onPress={() => navigation.navigate('ScanReview', { id: draft.id, sendTo })}
+            after={
+              <IconButton
+                icon="trash-outline"
+                label={`Delete ${nameOf(draft)}`}
+                onPress={() => setDoomed(draft)}
+              />
+            }
+          />
+        ))}
+      </Group>
+      {doomed && (
+        <DeleteDialog
+          title={`Delete “${nameOf(doomed)}”?`}
+          message={`Its text and Chalkpack’s copy of the ${doomed.kind === 'image' ? 'picture' : 'file'} will be gone.`}
+          onClose={() => setDoomed(null)}
+          onDelete={() => dispatch(discardDraft(doomed.id))}
+        />
+      )}
+    </Section>
+  );
+}

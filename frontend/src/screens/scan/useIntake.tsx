@@ -1,0 +1,38 @@
+import { explain } from '@chalkpack/core/refusal';
+import type { IncomingFile } from '@chalkpack/core/scan/intake';
+import type { ScanDraft } from '@chalkpack/schemas/records/scan';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { Dialog } from '../../components/Dialog';
+import { Notice } from '../../components/Notice';
+import { useAppDispatch } from '../../hooks/store';
+import { startDraft } from '../../state/scanDrafts';
+import type { Destination } from './destinations';
+
+interface Intake {
+  /** Opens a photo or a file for review. Null is a picker that the user backed out of. */
+  take: (file: IncomingFile | null, source: ScanDraft['source']) => Promise<void>;
+  /** The dialog that says why a file was turned away. */
+  refusal: ReactNode;
+}
+
+export function useIntake(sendTo: Destination | undefined): Intake {
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const [problem, setProblem] = useState<string | null>(null);
+  return {
+    async take(file, source) {
+      if (!file) return;
+      try {
+        navigation.navigate('ScanReview', { id: await dispatch(startDraft(file, source)), sendTo });
+      } catch (error) {
+        setProblem(explain(error));
+      }
+    },
+    refusal: problem !== null && (
+      <Dialog title="Could not add that" closeLabel="OK" onClose={() => setProblem(null)}>
+        <Notice kind="error" message={problem} />
+      </Dialog>
+    ),
+  };
+}

@@ -1,0 +1,23 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+import { AppState } from 'react-native';
+import { useServices } from '../../hooks/useServices';
+
+/** The time, read again every `everyMs` while the screen is in front. Null stops the ticking. */
+export function useNow(everyMs: number | null): Date {
+  const services = useServices();
+  const [now, setNow] = useState(() => services.now());
+  useFocusEffect(
+    useCallback(() => {
+      const read = (): void => setNow(services.now());
+      read();
+      const ticking = everyMs === null ? undefined : setInterval(read, everyMs);
+      const watch = AppState.addEventListener('change', read);
+      return () => {
+        clearInterval(ticking);
+        watch.remove();
+      };
+    }, [services, everyMs]),
+  );
+  return now;
+}

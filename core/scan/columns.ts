@@ -45,20 +45,50 @@ function tallestSplit(rows: readonly Row[]): Split | undefined {
     const isClear = (row: Row): boolean =>
       row.every((box) => box.x > gutter || rightOf(box) < gutter);
     for (const run of runsOf(rows, (above, row) => isClear(above) && isClear(row))) {
-      if (run.length <= (tallest?.rows.length ?? 1)) continue;
-      const left = run.flat().filter(({ x }) => x <= gutter);
-      const right = run.flat().filter(({ x }) => x > gutter);
-      if (areColumns(left, right)) tallest = { rows: run, left, right };
+      const split = run.length > (tallest?.rows.length ?? 1) && asColumns(run, gutter);
+      if (split && split.rows.length > (tallest?.rows.length ?? 1)) tallest = split;
     }
   }
   return tallest;
 }
 
-function areColumns(left: TextBox[], right: TextBox[]): boolean {
-  const [leftNumbers, rightNumbers] = [numbersIn(left), numbersIn(right)];
+function asColumns(rows: Row[], gutter: number): Split | null {
+  const whole = splitAt(rows, gutter);
+  const [leftNumbers, rightNumbers] = [numbersIn(whole.left), numbersIn(whole.right)];
   const numberedDown = leftNumbers.length > 1 && leftNumbers.at(-1)! < (rightNumbers[0] ?? 0);
-  const oneLineItems = rightNumbers.length === right.length;
-  return numberedDown || (!oneLineItems && isProse(left) && isProse(right));
+  if (numberedDown) return whole;
+  const numberedAcross = rightNumbers.length === whole.right.length;
+  if (numberedAcross) return null;
+  const split = splitAt(rows.slice(0, nextSectionIn(whole)), gutter);
+  return isProse(split.left) && isProse(split.right) ? split : null;
+}
+
+function splitAt(rows: Row[], gutter: number): Split {
+  const boxes = rows.flat();
+  return {
+    rows,
+    left: boxes.filter(({ x }) => x <= gutter),
+    right: boxes.filter(({ x }) => x > gutter),
+  };
+}
+
+/** Below the right column's end, a short line after a gap is a heading, and no more of the left. */
+function nextSectionIn({ rows, left, right }: Split): number {
+  const end = rows.findIndex((row) => row.includes(right.at(-1)!));
+  const fullWidth = median(left.map(({ width }) => width));
+  const spacing = median(
+    left
+      .slice(1)
+      .map((box, index) => middleOf(box) - middleOf(left[index]!))
+      .filter((drop) => drop > left[0]!.height / 2),
+  );
+  const heading = rows.findIndex(
+    ([box], index) =>
+      index > end &&
+      box!.width < 0.7 * fullWidth &&
+      middleOf(box!) - middleOf(rows[index - 1]![0]!) > 1.25 * spacing,
+  );
+  return heading < 0 ? rows.length : heading;
 }
 
 function numbersIn(boxes: readonly TextBox[]): number[] {

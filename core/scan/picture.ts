@@ -66,9 +66,14 @@ function splitAtGaps(words: RecognizedLine): TextBox[] {
   }));
 }
 
-/** Recognizers read × as a letter, and − as a dash. */
+/** Recognizers read × as a letter and − as a dash, and lose the spaces in a sum. */
 function withMathSigns(text: string): string {
-  return text
-    .replace(/(?<=[\d)] )[xX](?= [\d(])/g, '×')
-    .replace(/(?<=[\d)²³] )[-–—]+(?= [\d(].*=)/g, '−');
+  return text.replace(/(?<=[\d)] )x(?= [\d(])/gi, '×').replace(/^.*=.*$/gm, (sum) =>
+    sum
+      .replace(/^(\d+\))(?=\S)/, '$1 ')
+      .replace(/(?<=[\d)])x(?=\d[^a-z]*=$)/gi, '×')
+      .replace(/(?<=[\d)²³]|\b[a-z]) ?[-–—] ?(?=[\d(]|[a-z]\b)/g, ' − ')
+      .replace(/(?<=[\w)²³]) ?([+×÷=]) ?/g, ' $1 ')
+      .trimEnd(),
+  );
 }

@@ -52,7 +52,7 @@ function withFractions(pieces: readonly TextBox[]): TextBox[] {
       [result.at(-1), pieces[index + 2]].find((other) => other && isBeside(other, top, bottom));
     if (beside) {
       const wider = top.width > bottom.width ? top : bottom;
-      const text = ` ${bracketed(top.text)}/${bracketed(bottom.text)}`;
+      const text = ` ${bracketed(top.text)}/${bracketed(bottom.text)} `;
       result.push({ ...wider, text, y: beside.y, height: beside.height });
       index++;
     } else {

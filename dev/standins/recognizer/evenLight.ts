@@ -13,24 +13,27 @@ export async function evenlyLit(uri: string): Promise<OffscreenCanvasRenderingCo
   const [width, height] = [Math.ceil(photo.width * scale), Math.ceil(photo.height * scale)];
   const sheet = new OffscreenCanvas(width, height).getContext('2d', { willReadFrequently: true })!;
 
-  function drawn(filter: string): ImageData {
-    Object.assign(sheet, { filter: 'none', fillStyle: 'white' }).fillRect(0, 0, width, height);
-    Object.assign(sheet, { filter, imageSmoothingQuality: 'high' }).drawImage(
-      photo,
-      0,
-      0,
-      width,
-      height,
-    );
+  Object.assign(sheet, { fillStyle: 'white', imageSmoothingQuality: 'high' }).fillRect(
+    0,
+    0,
+    width,
+    height,
+  );
+  function drawn(source: CanvasImageSource, filter: string): ImageData {
+    Object.assign(sheet, { filter }).drawImage(source, 0, 0, width, height);
     return sheet.getImageData(0, 0, width, height);
   }
-  const light = drawn(`grayscale(1) blur(${BLUR}px)`).data;
-  const picture = drawn('grayscale(1)');
+  const picture = drawn(photo, 'grayscale(1)');
+  const light = drawn(sheet.canvas, `blur(${BLUR}px)`).data;
   photo.close();
 
   const dots = picture.data;
+  // Writing strays further from the average than its ground does, so this is above 0 for chalk.
+  let lean = 0;
+  for (let at = 0; at < dots.length; at += 4) lean += (dots[at]! - light[at]!) ** 3;
   for (let at = 0; at < dots.length; at += 4) {
-    const share = (dots[at]! + 1) / (light[at]! + 1);
+    const share =
+      lean > 0 ? (256 - dots[at]!) / (256 - light[at]!) : (dots[at]! + 1) / (light[at]! + 1);
     dots[at] = dots[at + 1] = dots[at + 2] = (share - 0.4) * 510;
   }
   sheet.putImageData(picture, 0, 0);

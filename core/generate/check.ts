@@ -2,7 +2,7 @@ import type { SourcePassage } from '@chalkpack/schemas/answer';
 import { splitSentences } from '../text/sentences';
 import { distortion, type Distortion, type Source } from './faithful';
 import { declines } from './prompt';
-import { isTerm, termKeys, tokenize, type Token } from './tokens';
+import { isFigure, keyLine, termKeys, tokenize, type Token } from './tokens';
 
 export interface GeneratedPart {
   text: string;
@@ -59,11 +59,7 @@ function tidy(reply: string): string {
 
 /** A sentence said twice, or words said three times running that no passage has. */
 function loops(sentences: string[], passages: readonly SourcePassage[]): boolean {
-  const said = sentences.map((sentence) =>
-    tokenize(sentence)
-      .map(({ key }) => key)
-      .join(' '),
-  );
+  const said = sentences.map(tokenize).map(keyLine);
   const [stutter] = /\b(\p{L}.{1,60}? )\1\1/u.exec(sentences.join(' ')) ?? [];
   return (
     new Set(said).size < said.length ||
@@ -80,30 +76,40 @@ function readSources({ id, title, body }: SourcePassage): Source[] {
     const terms = termKeys(tokens);
     if (!tokens.some(({ pointer }) => pointer)) earlier = [];
     const context = new Set([...topic, ...earlier]);
-    earlier = [...earlier, ...terms];
+    earlier = [...earlier, ...termKeys(tokens.filter((token) => !isFigure(token)))];
     return { passageId: id, tokens, terms, context };
   });
 }
 
 /** The sentence that vouches for this one, or for the first half of one that joins two. */
 function findSource(sentence: string, sources: Source[]): Source | Distortion {
-  const whole = bestSource(tokenize(sentence), sources);
+  const whole = closestSource(tokenize(sentence), sources);
   if (typeof whole !== 'string') return whole;
+
+  // Scraps of two sentences could be made to say anything, so each half must hold most of one.
+  const restated = (half: string): Source | null => {
+    const claim = tokenize(half);
+    const source = closestSource(claim, sources);
+    if (typeof source === 'string') return null;
+    return sharedTerms(claim, source) > source.terms.size / 2 ? source : null;
+  };
   for (const { 0: joint, index } of sentence.matchAll(CLAUSE_END)) {
-    const first = bestSource(tokenize(sentence.slice(0, index)), sources);
-    if (typeof first === 'string') continue;
-    const others = sources.filter((source) => source !== first);
-    const second = bestSource(tokenize(sentence.slice(index + joint.length)), others);
-    if (typeof second !== 'string') return first;
+    const first = restated(sentence.slice(0, index));
+    const second = first && restated(sentence.slice(index + joint.length));
+    if (first && second && first !== second) return first;
   }
   return whole;
 }
 
-function bestSource(claim: Token[], sources: Source[]): Source | Distortion {
-  const shared = ({ terms }: Source): number =>
-    claim.filter((token) => isTerm(token) && terms.has(token.key)).length;
-  const most = Math.max(...sources.map(shared));
-  const closest = sources.filter((source) => shared(source) === most);
+function sharedTerms(claim: Token[], { terms }: Source): number {
+  return [...termKeys(claim)].filter((key) => terms.has(key)).length;
+}
+
+/** Of the sentences that share the most terms with a claim, the shortest is the one that it restates. */
+function closestSource(claim: Token[], sources: Source[]): Source | Distortion {
+  const scores = sources.map((source) => sharedTerms(claim, source) + 1 / (source.terms.size + 2));
+  const best = Math.max(...scores);
+  const closest = sources.filter((_source, at) => scores[at] === best);
   const faults = closest.map((source) => distortion(claim, source));
   return closest[faults.indexOf(null)] ?? faults[0] ?? 'strays';
 }

@@ -1,4 +1,5 @@
-import { isTerm, termKeys, type Token } from './tokens';
+import { changesRoles } from './roles';
+import { isFigure, isTerm, keyLine, termKeys, type Token } from './tokens';
 
 export type Distortion = 'number' | 'name' | 'strays' | 'negation' | 'overstated' | 'rearranged';
 
@@ -13,21 +14,18 @@ export interface Source {
 
 /** How `claim` differs in meaning from `source`, as far as its words show. Null when it does not. */
 export function distortion(claim: Token[], source: Source): Distortion | null {
+  if (keyLine(claim) === keyLine(source.tokens)) return null;
   const terms = claim.filter(isTerm);
   const added = terms.filter(({ key }) => !source.terms.has(key));
-  const invented = added.filter(({ key, plain }) => !plain && !source.context.has(key));
+  const invented = added.filter(
+    ({ key, plain, hedge }) => !plain && !hedge && !source.context.has(key),
+  );
   if (invented.some(isFigure) || !keepsFormulas(claim, source.tokens)) return 'number';
   if (invented.some(({ kind }) => kind === 'name')) return 'name';
   if (invented.length > 0 || added.length * 2 > terms.length || terms.length === 0) return 'strays';
   if (!keepsNegation(claim, source.tokens)) return 'negation';
-  if (dropsHedge(claim, source.tokens)) return 'overstated';
-  return isRearranged(claim, source.tokens) || flipsVoice(claim, source.tokens)
-    ? 'rearranged'
-    : null;
-}
-
-function isFigure({ kind }: Token): boolean {
-  return kind === 'number' || kind === 'symbol';
+  if (overstates(claim, source.tokens)) return 'overstated';
+  return changesRoles(claim, source.tokens) ? 'rearranged' : null;
 }
 
 /** Each sign must stand between the same neighbours as in the source. */
@@ -74,71 +72,12 @@ function keepsNegation(claim: Token[], source: Token[]): boolean {
   return !source.some((token) => ours.outside.has(token.key) && isDenied(token));
 }
 
-function dropsHedge(claim: Token[], source: Token[]): boolean {
-  if (claim.some(({ hedge, key }) => hedge || key === 'about' || key === 'can')) return false;
-  const { inside, outside } = scope(source, ({ hedge }) => hedge);
-  return claim.some(({ key }) => inside.has(key) && !outside.has(key));
-}
-
-/** How many tokens match on each side of two places. A sentence's edge counts as one. */
-function fit(claim: Token[], at: number, source: Token[], place: number): [number, number] {
-  const run = (step: number): number => {
-    let length = 0;
-    for (
-      let offset = step;
-      claim[at + offset]?.key === source[place + offset]?.key;
-      offset += step
-    ) {
-      length++;
-      if (!claim[at + offset]) break;
-    }
-    return length;
-  };
-  return [run(-1), run(1)];
-}
-
-/** Whether a term stands where the source has another: "veins carry blood away from the heart". */
-function isRearranged(claim: Token[], source: Token[]): boolean {
-  const kept = termKeys(claim);
-  return claim.some((token, at) => {
-    if (!isTerm(token)) return false;
-    const fits = source.map((_other, place) => fit(claim, at, source, place));
-    const homes = source.flatMap(({ key }, place) => (key === token.key ? [place] : []));
-    const homeFit = Math.max(1, ...homes.map((home) => fits[home]![0] + fits[home]![1]));
-    return source.some((other, place) => {
-      const [left, right] = fits[place]!;
-      if (!isTerm(other) || other.key === token.key || left + right <= homeFit) return false;
-      if (homes.length > 0) return !homes.some((home) => inOnePhrase(source, home, place));
-      return !kept.has(other.key) && (!token.plain || (left > 0 && right > 0));
-    });
-  });
-}
-
-/** Dropping "green" from "green leaves", or reordering a list, moves no fact. */
-function inOnePhrase(source: Token[], one: number, other: number): boolean {
-  if (isFigure(source[one]!) && isFigure(source[other]!)) return false;
-  const between = source.slice(Math.min(one, other) + 1, Math.max(one, other));
-  const isListed = ({ clause }: Token): boolean =>
-    source.filter((token) => token.clause === clause && isTerm(token)).length <= 2 &&
-    clause !== source[Math.min(one, other)]!.clause;
-  return between.every(
-    (token) => ['and', 'or', 'call'].includes(token.key) || (isTerm(token) && isListed(token)),
+function overstates(claim: Token[], source: Token[]): boolean {
+  const said = termKeys(claim);
+  const isHedged = claim.some(({ hedge, key }) => hedge || key === 'about' || key === 'can');
+  const { inside, outside } = scope(
+    source,
+    ({ hedge, governor, key }) => (hedge && !isHedged) || (governor && !said.has(key)),
   );
-}
-
-/** "Earth is orbited by the Sun" keeps the order of "Earth orbits the Sun", and says the opposite. */
-function flipsVoice(claim: Token[], source: Token[]): boolean {
-  const around = (tokens: Token[], at: number): { passive: boolean; cast: string } => ({
-    passive: tokens[at + 1]?.key === 'by',
-    cast: `${tokens.slice(0, at).findLast(isTerm)?.key} ${tokens.slice(at + 1).find(isTerm)?.key}`,
-  });
-  return claim.some((verb, at) =>
-    source.some(({ key }, place) => {
-      if (key !== verb.key || ![claim[at - 1]?.key, source[place - 1]?.key].includes('is')) {
-        return false;
-      }
-      const [ours, theirs] = [around(claim, at), around(source, place)];
-      return ours.passive !== theirs.passive && ours.cast === theirs.cast;
-    }),
-  );
+  return [...said].some((key) => inside.has(key) && !outside.has(key));
 }

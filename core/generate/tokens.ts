@@ -10,13 +10,15 @@ export interface Token {
   plain: boolean;
   /** A word such as "most", without which a claim grows. */
   hedge: boolean;
+  /** A word such as "refused", without which what follows it is no longer true. */
+  governor: boolean;
   /** A word such as "it", which stands for something said earlier. */
   pointer: boolean;
   /** Counts up at each comma and each joining word. */
   clause: number;
 }
 
-type WordList = 'articles' | 'grammar' | 'pointers' | 'joints' | 'negations' | 'hedges' | 'plain';
+type WordList = Exclude<keyof typeof vocabulary, 'alike' | 'numbers'>;
 type Lexicon = Record<WordList, Set<string>> & Record<'alike' | 'numbers', Map<string, string>>;
 
 const PIECE =
@@ -44,6 +46,7 @@ function readLexicon(): Lexicon {
     joints: words('joints'),
     negations: words('negations'),
     hedges: keys('hedges'),
+    governors: keys('governors'),
     plain: keys('plain'),
   };
 }
@@ -88,6 +91,7 @@ export function tokenize(sentence: string): Token[] {
       clause,
       plain: kind === 'word' && known.plain.has(key),
       hedge: kind === 'word' && known.hedges.has(key),
+      governor: kind === 'word' && known.governors.has(key),
       pointer: known.pointers.has(word),
     });
   }
@@ -114,4 +118,13 @@ export function termKeys(tokens: readonly Token[]): Set<string> {
 /** The terms that make a text about one thing and not another. */
 export function factKeys(text: string): Set<string> {
   return termKeys(tokenize(text).filter(({ plain }) => !plain));
+}
+
+export function isFigure({ kind }: Token): boolean {
+  return kind === 'number' || kind === 'symbol';
+}
+
+/** The same for two sentences that differ only in the forms of their words. */
+export function keyLine(tokens: readonly Token[]): string {
+  return tokens.map(({ key }) => key).join(' ');
 }

@@ -1,0 +1,144 @@
+import { isFigure, isTerm, termKeys, type Token } from './tokens';
+
+/** Words whose two sides cannot change places. */
+const ONE_WAY = ['than', 'into', 'to', 'from', 'of', 'by'];
+const EQUATING = ['is', 'call', 'mean'];
+const LISTING = ['and', 'or'];
+const CONTRASTING = ['and', 'but', 'while', 'whereas'];
+
+/** Whether a claim gives the source's own words other roles, and so says something else. */
+export function changesRoles(claim: Token[], source: Token[]): boolean {
+  const rules = [takesAnothersPlace, isMirrored, flipsVoice, flipsReason, crossesClauses];
+  return rules.some((rule) => rule(claim, source));
+}
+
+function placesOf(tokens: Token[], wanted: string): number[] {
+  return tokens.flatMap(({ key }, place) => (key === wanted ? [place] : []));
+}
+
+/** Where the source has a term, or else the pronouns that may stand for it. */
+function homesOf({ key, plain }: Token, source: Token[]): number[] {
+  const own = placesOf(source, key);
+  if (own.length > 0 || plain) return own;
+  return source.flatMap(({ pointer }, place) => (pointer ? [place] : []));
+}
+
+/** How many tokens match on each side of two places. A sentence's edge counts as one. */
+function fit(claim: Token[], at: number, source: Token[], place: number): [number, number] {
+  const run = (step: number): number => {
+    let length = 0;
+    for (let by = step; claim[at + by]?.key === source[place + by]?.key; by += step) {
+      length++;
+      if (!claim[at + by]) break;
+    }
+    return length;
+  };
+  return [run(-1), run(1)];
+}
+
+/** "Veins carry blood away from the heart", where the source has "arteries". */
+function takesAnothersPlace(claim: Token[], source: Token[]): boolean {
+  const total = (at: number, place: number): number =>
+    fit(claim, at, source, place).reduce((left, right) => left + right);
+  return claim.some((token, at) => {
+    if (!isTerm(token) || token.key === 'thing') return false;
+    const homes = homesOf(token, source);
+    const homeFit = Math.max(1, ...homes.map((home) => total(at, home)));
+    return source.some((other, place) => {
+      if (!isTerm(other) || total(at, place) <= homeFit) return false;
+      if (homes.some((home) => inOnePhrase(source, home, place))) return false;
+      if (token.plain && fit(claim, at, source, place).includes(0)) return false;
+      const moved = placesOf(claim, other.key);
+      return (
+        moved.length < placesOf(source, other.key).length ||
+        moved.some((to) => homes.some((home) => total(to, home) > 1)) ||
+        (LISTING.includes(claim[at + 1]?.key ?? '') && moved.includes(at + 2))
+      );
+    });
+  });
+}
+
+/** Dropping "green" from "green leaves", or reordering a list, moves no fact. */
+function inOnePhrase(source: Token[], one: number, other: number): boolean {
+  if (isFigure(source[one]!) && isFigure(source[other]!)) return false;
+  const [first, ...between] = source.slice(Math.min(one, other), Math.max(one, other));
+  const isListed = ({ clause }: Token): boolean =>
+    clause !== first!.clause &&
+    source.filter((token) => token.clause === clause && isTerm(token)).length <= 2;
+  return between.every(
+    (token) => [...LISTING, 'call'].includes(token.key) || (isTerm(token) && isListed(token)),
+  );
+}
+
+/** "Insects eat frogs", where the source has "frogs eat insects". */
+function isMirrored(claim: Token[], source: Token[]): boolean {
+  const grammarAround = (tokens: Token[], at: number): string =>
+    `${tokens[at - 1]?.key === 'is'} ${ONE_WAY.find((key) => key === tokens[at + 1]?.key)}`;
+
+  return claim.some((pivot, at) => {
+    const [place, ...repeats] = placesOf(source, pivot.key);
+    if (place === undefined || repeats.length > 0) return false;
+    const inClause = ({ clause }: Token): boolean => clause === pivot.clause;
+    const mayTurn =
+      grammarAround(claim, at) !== grammarAround(source, place) ||
+      claim.some((token) => inClause(token) && EQUATING.includes(token.key));
+    if (isTerm(pivot) ? mayTurn : !ONE_WAY.includes(pivot.key)) return false;
+
+    const cameFrom = (side: number) => (token: Token) =>
+      inClause(token) &&
+      isTerm(token) &&
+      !token.plain &&
+      homesOf(token, source).some((home) => source[home]!.clause === source[place]!.clause) &&
+      homesOf(token, source).every((home) => Math.sign(home - place) === side);
+    return claim.slice(0, at).some(cameFrom(1)) && claim.slice(at + 1).some(cameFrom(-1));
+  });
+}
+
+/** "Earth is orbited by the Sun" keeps the order of "Earth orbits the Sun", and says the opposite. */
+function flipsVoice(claim: Token[], source: Token[]): boolean {
+  const cast = (tokens: Token[], at: number): string =>
+    `${tokens.slice(0, at).findLast(isTerm)?.key} ${tokens.slice(at + 1).find(isTerm)?.key}`;
+  const isPassive = (tokens: Token[], at: number): boolean =>
+    tokens[at - 1]?.key === 'is' &&
+    tokens[at + 1]?.key === 'by' &&
+    tokens[at + 2]?.kind !== 'number';
+  const isActive = (tokens: Token[], at: number): boolean => tokens[at - 1]?.key !== 'is';
+  return claim.some(({ key }, at) =>
+    placesOf(source, key).some(
+      (place) =>
+        ((isPassive(claim, at) && isActive(source, place)) ||
+          (isActive(claim, at) && isPassive(source, place))) &&
+        cast(claim, at) === cast(source, place),
+    ),
+  );
+}
+
+/** "A because B", where the source has "A, so B". */
+function flipsReason(claim: Token[], source: Token[]): boolean {
+  const reason = (tokens: Token[]): string[] => {
+    const because = tokens.find(({ key }) => key === 'because');
+    const so = Math.max(0, ...placesOf(tokens, 'so'));
+    return [...termKeys(because ? clauseOf(tokens, because) : tokens.slice(0, so))];
+  };
+  const [ours, theirs] = [reason(claim), reason(source)];
+  return theirs.length > 0 && ours.filter((key) => theirs.includes(key)).length < ours.length / 2;
+}
+
+/** "Electrons are positive", from "protons have a positive charge, and electrons a negative charge". */
+function crossesClauses(claim: Token[], source: Token[]): boolean {
+  return source.some((joint, place) => {
+    if (!CONTRASTING.includes(joint.key)) return false;
+    const [first, second] = [termKeys(source.slice(0, place)), termKeys(clauseOf(source, joint))];
+    if (joint.key === 'and' && ![...second].some((key) => first.has(key))) return false;
+    return claim.some(
+      (token, at) =>
+        second.has(token.key) &&
+        !first.has(token.key) &&
+        clauseOf(claim.slice(at), token).some(({ key }) => first.has(key) && !second.has(key)),
+    );
+  });
+}
+
+function clauseOf(tokens: Token[], member: Token): Token[] {
+  return tokens.filter(({ clause }) => clause === member.clause);
+}

@@ -1,5 +1,7 @@
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
+import { Readable } from 'node:stream';
+import { takeTurns } from './takeTurns';
 
 /** Serves the manifest and the files beside it, and nothing else that the folder may hold. */
 export async function packRoutes(
@@ -7,6 +9,11 @@ export async function packRoutes(
   { folder }: { folder: string },
 ): Promise<void> {
   await app.register(fastifyStatic, { root: folder, serve: false });
+
+  const paced = takeTurns();
+  app.addHook('onSend', async (_request, _reply, body) =>
+    body instanceof Readable ? paced(body) : body,
+  );
 
   app.get('/pack/manifest.json', (_request, reply) =>
     reply.sendFile('manifest.json', { maxAge: 0 }),

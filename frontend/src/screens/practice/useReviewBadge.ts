@@ -1,3 +1,11 @@
+import { dueOn } from '@chalkpack/core/practice/review/queue';
+import { useAppSelector } from '../../hooks/store';
+import { selectReviewItems } from '../../state/practice/review';
+import { useNow } from '../timer/useNow';
+
+/** "8 to review", or nothing when none is due. */
 export function useReviewBadge(): string | undefined {
-  return undefined;
+  const today = useNow(null);
+  const due = useAppSelector((state) => dueOn(selectReviewItems(state), today).length);
+  return due > 0 ? `${due.toLocaleString('en-US')} to review` : undefined;
 }

@@ -1,0 +1,44 @@
+import type { Recall } from '@chalkpack/core/practice/review/queue';
+import { useState, type ReactNode } from 'react';
+import { Button } from '../../components/Button';
+import { Panel, Wrap } from '../../components/layout';
+import { Text } from '../../components/Text';
+import type { CardProps } from '../activity';
+import { Announced } from '../parts/Announced';
+import { Prompt } from '../parts/Prompt';
+import { Stage } from '../parts/Stage';
+
+const TASKS = { word: 'What does this word mean?', answer: 'Can you remember the answer?' };
+
+export function RecallCard({ item, onAnswer, onNext }: CardProps<Recall>): ReactNode {
+  const [turned, setTurned] = useState(false);
+  function mark(knewIt: boolean): void {
+    onAnswer(knewIt);
+    onNext();
+  }
+  return (
+    <>
+      <Stage ground="peach">
+        <Text size="small" tone="soft" center>
+          {TASKS[item.kind]}
+        </Text>
+        <Prompt text={item.prompt} />
+      </Stage>
+      {turned ? (
+        <>
+          <Announced words={item.answer}>
+            <Panel>
+              <Text size="large">{item.answer}</Text>
+            </Panel>
+          </Announced>
+          <Wrap>
+            <Button grow kind="tonal" icon="refresh" label="Not yet" onPress={() => mark(false)} />
+            <Button grow icon="checkmark" label="I knew it" onPress={() => mark(true)} />
+          </Wrap>
+        </>
+      ) : (
+        <Button label="Show the answer" onPress={() => setTurned(true)} />
+      )}
+    </>
+  );
+}

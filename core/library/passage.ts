@@ -1,5 +1,6 @@
 import type { GradeBand, LibrarySubject } from '@chalkpack/schemas/school';
 import type { SqlReader, SqlValue } from '../ports';
+import { isYoung } from './mature';
 
 export interface Source {
   /** Who wrote it, such as "Chalkpack lessons (model-written)". */
@@ -41,7 +42,7 @@ export function lines(text: string): string[] {
 
 /** A SQL condition on `passages` that keeps mature topics from readers in grades K to 5. */
 export function fitFor(reader: GradeBand): string {
-  return reader === 'K-2' || reader === '3-5' ? 'mature = 0' : '1';
+  return isYoung(reader) ? 'mature = 0' : '1';
 }
 
 /** `rest` is the SQL that follows `FROM passages`. */

@@ -1,13 +1,14 @@
 import type { SqlReader } from '../ports';
 import { onShelf, type Page, type Shelf } from './browse';
+import { excerptOf, highlight, type Highlighted } from './highlight';
 import { getPassages, type Passage } from './passage';
-import { termsOf } from './terms';
+import { isSmall, keyOf, stemOf, wordsOf } from './terms';
+import { matchAny } from './vocabulary';
 
-/** A text with the parts that matched. `end` is the first character left out. */
-export interface Highlighted {
-  text: string;
-  ranges: { start: number; end: number }[];
-}
+export type { Highlighted };
+
+const MOST_WORDS = 12;
+const COMPLETIONS = 12;
 
 export interface SearchHit {
   passage: Passage;
@@ -16,43 +17,71 @@ export interface SearchHit {
   excerpt: Highlighted;
 }
 
-function highlight(text: string, terms: string[]): Highlighted {
-  const ranges = [...text.matchAll(/[\p{L}\p{M}\p{N}]+/gu)]
-    .filter(([word]) => termsOf(word).some((term) => terms.includes(term)))
-    .map(({ 0: word, index }) => ({ start: index, end: index + word.length }));
-  return { text, ranges };
+interface Form {
+  stem: string;
+  term: string;
 }
 
-/** Passages that hold every word of `query`. An exact title comes first. */
+/** Every stem that shares a term with one of these. */
+function formsOf(db: SqlReader, stems: string[]): Promise<Form[]> {
+  return db.all(
+    `SELECT stem, term FROM vocabulary WHERE lessons + articles > 0 AND term IN
+       (SELECT term FROM vocabulary WHERE stem IN (SELECT value FROM json_each(?)))`,
+    [JSON.stringify(stems)],
+  );
+}
+
+function completionsOf(db: SqlReader, start: string): Promise<Form[]> {
+  return db.all(
+    `SELECT stem, term FROM vocabulary WHERE word >= ?1 AND word < ?1 || '~' AND lessons + articles > 0
+     ORDER BY lessons DESC, articles DESC LIMIT ${COMPLETIONS}`,
+    [start],
+  );
+}
+
+/**
+ * Passages that hold every word of `query`, whose last word may be unfinished. An exact title comes
+ * first, then whole words before completed ones, and lessons before outside text.
+ */
 export async function searchLibrary(
   db: SqlReader,
   query: string,
   shelf: Shelf,
   page: Page,
 ): Promise<SearchHit[]> {
-  const terms = termsOf(query.slice(0, 200));
-  if (terms.length === 0) return [];
+  const typed = wordsOf(query.slice(0, 300)).slice(0, MOST_WORDS);
+  const words = typed.every(isSmall) ? typed : typed.filter((word) => !isSmall(word));
+  if (words.length === 0) return [];
+
+  const stems = words.map(stemOf);
+  const [forms, completions] = await Promise.all([
+    formsOf(db, stems),
+    isSmall(typed.at(-1)!) || /\W$/.test(query) ? [] : completionsOf(db, words.at(-1)!),
+  ]);
+  const terms = stems.map((stem) => forms.find((form) => form.stem === stem)?.term ?? stem);
+  const whole = terms.map((term) => matchAny([term]));
+  const completed = [...whole.slice(0, -1), matchAny([terms.at(-1)!, ...completions.map(({ term }) => term)])];
+
+  const inIndex = (index: string, tier: number): string =>
+    `SELECT rowid AS number, ${tier} AS tier, bm25(${index}, 12, 3, 1) AS score,
+       rowid IN (SELECT rowid FROM ${index}(?2)) AS isWhole,
+       rowid IN (SELECT rowid FROM ${index}(?3)) AS isNamed
+     FROM ${index}(?1)`;
   const { where, params } = onShelf(shelf);
   const rows = await db.all<{ id: string }>(
-    `SELECT id FROM passage_index JOIN passages ON number = passage_index.rowid
-     WHERE passage_index MATCH ? AND ${where}
-     ORDER BY topic = ? DESC, bm25(passage_index, 8, 3, 1) LIMIT ? OFFSET ?`,
-    [
-      `${terms.map((term) => `"${term}"`).join(' ')}*`,
-      ...params,
-      terms.join(' '),
-      page.limit,
-      page.offset,
-    ],
+    `SELECT id, title = ?4 COLLATE NOCASE AS isTitle
+     FROM (${inIndex('lesson_index', 1)} UNION ALL ${inIndex('article_index', 2)})
+     CROSS JOIN passages USING (number) WHERE ${where}
+     ORDER BY isTitle DESC, isNamed DESC, isWhole DESC, tier, isNamed AND grade = ? DESC, score, number
+     LIMIT ? OFFSET ?`,
+    [completed.join(' AND '), whole.join(' AND '), `names: "${keyOf(terms)}"`, query.trim().slice(0, 300), ...params, shelf.reader, page.limit, page.offset],
   );
-  const passages = await getPassages(
-    db,
-    rows.map(({ id }) => id),
-    shelf.reader,
-  );
+
+  const marked = new Set([...stems, ...[...forms, ...completions].map(({ stem }) => stem)]);
+  const passages = await getPassages(db, rows.map(({ id }) => id), shelf.reader);
   return passages.map((passage) => ({
     passage,
-    title: highlight(passage.title, terms),
-    excerpt: highlight(passage.text.slice(0, 160), terms),
+    title: highlight(passage.title, marked),
+    excerpt: excerptOf(passage.text, marked),
   }));
 }

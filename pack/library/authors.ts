@@ -9,3 +9,25 @@ export const CHALKPACK: Author = {
     url: null,
   },
 };
+
+export const SCHOOL: Author = {
+  prefix: 'school',
+  source: {
+    name: 'Your school’s lessons',
+    licence: 'Belongs to your school',
+    licenceUrl: null,
+    url: null,
+  },
+};
+
+export function npmPackage(name: string, licence: string): Author {
+  return {
+    prefix: name,
+    source: {
+      name: `Data from the ${name} package`,
+      licence,
+      licenceUrl: `https://spdx.org/licenses/${licence}.html`,
+      url: `https://www.npmjs.com/package/${name}`,
+    },
+  };
+}

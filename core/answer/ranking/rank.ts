@@ -1,0 +1,55 @@
+import { GRADE_BANDS } from '@chalkpack/schemas/school';
+import type { SqlReader } from '../../ports';
+import type { Question } from '../answer';
+import { findCandidates, type Candidate, type Collection } from '../candidates';
+import type { Query } from '../query';
+import { matcher, type Match } from './match';
+import { feed, logOdds } from './network';
+import { passageFeatures } from './passageFeatures';
+import { questionFeatures } from './questionFeatures';
+import { judge, type Verdict } from './verdict';
+import network from './weights.json';
+
+/** In log odds: enough for a lesson to make outside text needless. */
+const SETTLED = 1;
+
+/** What we prefer among passages that answer, in log odds. These are policy, and so not fitted. */
+const PREFERENCE = { perBandAbove: -0.7, perBandBelow: -0.45, article: -0.8, subject: 0.7, school: 1 };
+
+export type Asker = Omit<Question, 'question'>;
+
+export interface Ranked extends Candidate, Verdict {
+  match: Match;
+  odds: number;
+}
+
+function preference({ id, kind, grade, subject }: Candidate, asker: Asker): number {
+  const above = GRADE_BANDS.indexOf(grade) - GRADE_BANDS.indexOf(asker.band);
+  // An entry's grade is only the lowest that it suits.
+  const below = Math.min(-above, kind === 'lesson' ? Infinity : 1);
+  return (
+    (above > 0 ? above * PREFERENCE.perBandAbove : below * PREFERENCE.perBandBelow) +
+    (kind === 'article' ? PREFERENCE.article : 0) +
+    (subject === asker.subject ? PREFERENCE.subject : 0) +
+    (id.startsWith('school/') ? PREFERENCE.school : 0)
+  );
+}
+
+/** The passages that come closest, those that answer first. */
+export async function rank(db: SqlReader, query: Query, asker: Asker): Promise<Ranked[]> {
+  const matchOf = matcher(query);
+  const start = feed(network, network.biases, questionFeatures(query));
+  const search = async (collection: Collection): Promise<Ranked[]> =>
+    (await findCandidates(db, query, collection, asker.band)).map((candidate) => {
+      const match = matchOf(candidate.card);
+      const odds = logOdds(network, feed(network, start, passageFeatures(query, asker.band, candidate, match)));
+      return { ...candidate, match, odds, ...judge(query, match, odds) };
+    });
+
+  const lessons = await search('lessons');
+  const isSettled = lessons.some(({ answers, odds }) => answers && odds >= SETTLED) || !query.terms.some(({ articles }) => articles > 0);
+  const merit = (passage: Ranked): number => passage.odds + preference(passage, asker);
+  return [...lessons, ...(isSettled ? [] : await search('articles'))].sort(
+    (a, b) => Number(b.answers) - Number(a.answers) || merit(b) - merit(a),
+  );
+}

@@ -1,0 +1,72 @@
+import { wordsOf } from '../library/terms';
+import { anyOf } from '../text/patterns';
+
+/** A question in a longer text is nearly always at its end. */
+const LONGEST = 600;
+
+const CHAT = new Map(
+  `u you; r are; ur your; ya you; wat what; wut what; wht what; waht what; wot what; whats what is;
+  wats what is; wuts what is; whatre what are; whos who is; hows how is; wheres where is; whens when is;
+  whys why is; wen when; wer where; wy why; wich which; hw how; dose does; duz does; dus does; iz is;
+  wuz was; teh the; da the; im i am; ive i have; abt about; bc because; cuz because; btwn between;
+  diff difference; def definition; ppl people; idk i do not know; wanna want to; gonna going to;
+  gimme give me; pls please; plz please; thx thanks`
+    .split(/;\s*/)
+    .map((pair) => [pair.slice(0, pair.indexOf(' ')), pair.slice(pair.indexOf(' ') + 1)]),
+);
+
+/** The choices of a test question, most of which are wrong on purpose. */
+const CHOICES = /\s\(?a[).] [^]*\s\(?b[).] [^]*\s\(?c[).] [^]*/;
+
+const SCHOOLWORK = '(?:\\w+ )?(?:homework|test|quiz|exam|project|essay|report|class|assignment|worksheet)';
+const DUE = '(?: (?:is )?due)?(?: (?:tomorrow|today|tonight|next week|on \\w+day))?';
+
+const OPENING = anyOf(
+  /^(?:hi|hey|hello|yo|ok|okay|um+|uh+|so|wait|but|and|also|bro|omg|please|sorry|chalkpack|(?:quick |i have a )?question)\b(?! (?:in|vs|or|marks?|words?)\b)/,
+  /^(?:can|could|will|would) (?:you|someone) (?:please )?(?=tell|explain|show|help|teach|give|describe|define|list|name|remind|summar)/,
+  /^(?:(?:tell|teach|show|give|remind) (?:me|us)(?: (?:some |a few )?(?:more|facts|info|information|all|everything))?(?: about| on)?|explain(?: to me)?|describe|(?:some |fun )?(?:facts|info|information) (?:about|on))\b/,
+  /^(?:i need )?help(?: me)?(?: (?:with|on|understand|learn))?\b/,
+  /^i (?:still |really |just )?(?:(?:do|can) not (?:really )?(?:get|understand|know|remember)|forgo?e?t|wonder|was wondering|am (?:so )?(?:confused|stuck) (?:about|on|by|with)|(?:want|need|would like) to (?:know|learn|understand)(?: about)?)\b/,
+  /^(?:do you know|does any(?:one|body) know|true or false|(?:my|our) teacher (?:asked(?: us| me)?|wants to know))\b/,
+  new RegExp(`^(?:(?:i|we) (?:have|got) an?|(?:this is )?for (?:my|our|an?)) ${SCHOOLWORK}${DUE}(?: on| about)?\\b`),
+);
+
+const CLOSING = anyOf(
+  /\b(?:please|thanks|thank you|lol|again|anyways?|or what|asap|(?:to|for) me|for (?:kids|dummies|school)|help(?: me)?(?= please)|please help(?: me)?)$/,
+  /\b(?:in (?:simple|easy|plain) (?:words|terms|english)|simply|like i am (?:\d+|five)|step by step|i (?:do not get it|forgot|am confused))$/,
+  new RegExp(`\\b(?:(?:its |it is )?for (?:my |our )${SCHOOLWORK}|for homework|(?:i|we) have an? ${SCHOOLWORK})${DUE}$`),
+);
+
+const PADDING = /\b(?:exactly|actually|basically|the heck|the hell)\b ?|\b(?:even|really) (?=(?:is|are|mean|work|do)\b)/g;
+
+function strip(text: string, filler: RegExp): string {
+  const shorter = text.replace(filler, '').trim();
+  return shorter === text || shorter === '' ? text : strip(shorter, filler);
+}
+
+/** Lower-case words with chat spellings written out: "whats ur" gives "what is your". */
+function spelledOut(question: string): string {
+  const text = question
+    .slice(-LONGEST)
+    .toLowerCase()
+    .replace(CHOICES, '')
+    .replace(/\b(what|who|how|where|when|why)['’]s\b/g, '$1 is')
+    .replace(/^\s*y (?=(?:do|does|did|is|are|r)\b)/, 'why ')
+    .replace(/(^|\b(?:the|a|first|many|which|what|in|of|\d+(?:st|nd|rd|th)?|\w+est) )us\b/g, '$1usa');
+  return wordsOf(text).map((word) => CHAT.get(word) ?? word).join(' ');
+}
+
+/** A question's words without greetings and filler. "What a noun is" becomes "what is a noun". */
+export function plainWording(question: string): string {
+  return strip(strip(spelledOut(question), OPENING), CLOSING)
+    .replace(PADDING, '')
+    .replace(/^(what|who|where) ((?:\w+ ){1,4})(is|are|was|were)$/, '$1 $3 $2')
+    .replace(/^what ((?:\w+ ){1,4})means$/, 'what does $1mean')
+    .trim();
+}
+
+/** The last question in a text that says other things first. */
+export function lastQuestion(text: string): string | undefined {
+  const questions = text.slice(-LONGEST).matchAll(/(?:[.!?,:\n]|\b(?:so|but))\s*((?:wh(?:at|o|y|en|ere|ich)|how)[^.!?\n]+)/gi);
+  return [...questions].at(-1)?.[1];
+}

@@ -1,0 +1,14 @@
+import { fold } from '../text/fold';
+import { stemsOf } from './terms';
+
+const ARTICLE = {
+  english: /^(?:an?|the|to) (?=\S)/,
+  foreign: /^(?:(?:el|la|los|las|le|les|der|die|das) (?=\S+$)|l')/,
+};
+
+export type GlossSide = keyof typeof ARTICLE;
+
+/** What one side of a word pair is filed under: "the dogs" as "dog", "el perro" as "perro". */
+export function glossKey(side: GlossSide, phrase: string): string {
+  return stemsOf(fold(phrase).replace(ARTICLE[side], '')).join('');
+}

@@ -1,0 +1,101 @@
+import type { Card } from '@chalkpack/core/library/card';
+import { isSmall, keyOf } from '@chalkpack/core/library/terms';
+import { splitTerms } from '@chalkpack/core/library/vocabulary';
+import type { Draft } from '../draft';
+import { Tally } from './weights';
+
+/** The least likeness, from 0 to 1, for each tie. A shared name needs little more, to rule out namesakes. */
+const ALIKE = { sharedName: 0.12, sameTopic: 0.45, followUp: 0.1 };
+const FOLLOW_UPS = 4;
+
+/** Terms in more titles than this are too general to find a passage's neighbours by. */
+const MOST_TITLES = 60;
+
+export interface Linkable {
+  number: number;
+  draft: Draft;
+  card: Card;
+}
+
+export interface Link {
+  number: number;
+  target: number;
+  /** The same topic in another band, or another topic to go on to. */
+  relation: 'same' | 'next';
+}
+
+interface Profile extends Linkable {
+  titleTerms: string[];
+  /** Of its title and its main question. */
+  mainKeys: string[];
+  keys: Set<string>;
+  /** Of length 1. */
+  vector: Map<string, number>;
+}
+
+function profile(passage: Linkable, weightOf: (term: string) => number): Profile {
+  const { names, asked, sentences } = passage.card;
+  const telling = (terms: string): string[] => splitTerms(terms).filter((term) => !isSmall(term) && term[0] !== '#');
+  const key = ({ terms }: { terms: string }): string => keyOf(splitTerms(terms));
+  const counts = new Tally();
+  counts.add([...asked.map(({ terms }) => terms), ...sentences].flatMap(telling));
+  const weighted = [...counts].map(([term, count]) => [term, Math.sqrt(count) * weightOf(term)] as const);
+  const length = Math.hypot(...weighted.map(([, weight]) => weight));
+  return {
+    ...passage,
+    titleTerms: [...new Set(names.flatMap(({ terms }) => telling(terms)))],
+    mainKeys: [...names.slice(0, 1), ...asked.slice(0, 1)].map(key),
+    keys: new Set([...names, ...asked].map(key)),
+    vector: new Map(weighted.map(([term, weight]) => [term, weight / length])),
+  };
+}
+
+function likeness(a: Profile, b: Profile): number {
+  let sum = 0;
+  for (const [term, weight] of a.vector) sum += weight * (b.vector.get(term) ?? 0);
+  return sum;
+}
+
+function isSameTopic(a: Profile, b: Profile, alike: number): boolean {
+  if (a.draft.subject !== b.draft.subject && alike < ALIKE.sameTopic) return false;
+  const sharesName = a.mainKeys.some((key) => b.keys.has(key)) || b.mainKeys.some((key) => a.keys.has(key));
+  const holds = (outer: Profile, inner: Profile): boolean =>
+    inner.mainKeys[0]?.split('_').slice(1).every((term) => outer.titleTerms.includes(term)) ?? false;
+  return sharesName ? alike >= ALIKE.sharedName : alike >= ALIKE.sameTopic && (holds(a, b) || holds(b, a));
+}
+
+/** For each passage, the likest lesson on its topic in each band, then the likest on other topics. */
+export function findLinks(passages: Linkable[], weightOf: (term: string) => number): Link[] {
+  const profiles = passages.map((passage) => profile(passage, weightOf));
+  const titled = new Map<string, Profile[]>();
+  for (const lesson of profiles.filter(({ draft }) => draft.kind === 'lesson')) {
+    for (const term of lesson.titleTerms) titled.set(term, [...(titled.get(term) ?? []), lesson]);
+  }
+
+  return profiles.flatMap((passage) => {
+    const { number, draft } = passage;
+    const mentioned = [...passage.vector.keys()]
+      .map((term) => titled.get(term) ?? [])
+      .filter((lessons) => lessons.length <= MOST_TITLES)
+      .flat()
+      .filter((lesson) => lesson.draft.grade === draft.grade && lesson.draft.subject === draft.subject);
+    const neighbours = [...new Set([...passage.titleTerms.flatMap((term) => titled.get(term) ?? []), ...mentioned])]
+      .filter((lesson) => lesson !== passage)
+      .map((lesson) => ({ lesson, alike: likeness(passage, lesson) }))
+      .filter(({ alike }) => alike >= ALIKE.followUp)
+      .sort((a, b) => b.alike - a.alike);
+
+    const same = new Map<string, Profile>();
+    const next: Profile[] = [];
+    for (const { lesson, alike } of neighbours) {
+      const { grade, subject } = lesson.draft;
+      const isPeer = draft.kind === 'lesson' && grade === draft.grade;
+      if (!isPeer && isSameTopic(passage, lesson, alike)) same.set(grade, same.get(grade) ?? lesson);
+      else if (grade === draft.grade && subject === draft.subject) next.push(lesson);
+    }
+    return [
+      ...[...same.values()].map((lesson): Link => ({ number, target: lesson.number, relation: 'same' })),
+      ...next.slice(0, FOLLOW_UPS).map((lesson): Link => ({ number, target: lesson.number, relation: 'next' })),
+    ];
+  });
+}

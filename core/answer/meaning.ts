@@ -19,11 +19,20 @@ const SHORTEST_CORRECTED = 6;
 type Wanted = 'synonyms' | 'opposites' | 'meaning' | 'thing';
 
 const WORDINGS: [Wanted, RegExp][] = [
-  ['synonyms', /^(?:what (?:is|are) )?(?:an? |some )?(?:synonyms? (?:for|of)|(?:an)?other words? for) (.+)$/],
+  [
+    'synonyms',
+    /^(?:what (?:is|are) )?(?:an? |some )?(?:synonyms? (?:for|of)|(?:an)?other words? for) (.+)$/,
+  ],
   ['opposites', /^(?:what (?:is|are) )?(?:an |the )?(?:antonyms?|opposite) (?:for|of) (.+)$/],
-  ['meaning', /^what (?:do|does|did) it mean (?:to be |to |(?:when|if) (?:\w+ says? |(?:someone|something) is )?)(.+)$/],
+  [
+    'meaning',
+    /^what (?:do|does|did) it mean (?:to be |to |(?:when|if) (?:\w+ says? |(?:someone|something) is )?)(.+)$/,
+  ],
   ['meaning', /^what (?:do|does|did) (.+) means?$/],
-  ['meaning', /^(?:what is )?(?:the )?(?:define|definition (?:of|for)|meaning of|meant by|how (?:do (?:you|i)|to) spell) (.+)$/],
+  [
+    'meaning',
+    /^(?:what is )?(?:the )?(?:define|definition (?:of|for)|meaning of|meant by|how (?:do (?:you|i)|to) spell) (.+)$/,
+  ],
   ['meaning', /^(.+) (?:meaning|definition)$/],
   ['thing', /^(?:what (?:is|are) (?:an? )?)((?!the )\S+(?: \S+){0,2})$/],
   ['thing', /^(\S{6,})$/],
@@ -31,13 +40,16 @@ const WORDINGS: [Wanted, RegExp][] = [
 
 function describe({ word, senses }: Entry, wanted: Wanted): string | null {
   if (wanted === 'synonyms' || wanted === 'opposites') {
-    const words = [...new Set(senses.slice(0, SENSES).flatMap((sense) => sense[wanted]))].slice(0, LISTED);
+    const words = [...new Set(senses.slice(0, SENSES).flatMap((sense) => sense[wanted]))].slice(
+      0,
+      LISTED,
+    );
     const label = wanted === 'synonyms' ? 'Other words for' : 'The opposite of';
     return words.length > 0 ? `${label} “${word}”: ${words.join(', ')}.` : null;
   }
   return senses
     .slice(0, SENSES)
-    .map(({ partOfSpeech, definition }) => `${word} (${partOfSpeech}): ${definition}`)
+    .map(({ spelling, partOfSpeech, definition }) => `${spelling} (${partOfSpeech}): ${definition}`)
     .join('\n');
 }
 
@@ -58,15 +70,32 @@ async function isMatureTopic(db: SqlReader, { terms }: Query): Promise<boolean> 
 }
 
 /** The dictionary's answer, if the question asks about a word or an idiom. `typed` is its plain wording. */
-export async function answerFromWords(db: SqlReader, query: Query, typed: string, band: GradeBand): Promise<Answer | null> {
+export async function answerFromWords(
+  db: SqlReader,
+  query: Query,
+  typed: string,
+  band: GradeBand,
+): Promise<Answer | null> {
   const [wanted, pattern] = WORDINGS.find(([, wording]) => wording.test(typed)) ?? [];
-  const phrase = pattern?.exec(typed)![1]!.replace(/^the (?:word|term|idiom|phrase|saying|expression) /, '');
+  const phrase = pattern
+    ?.exec(typed)![1]!
+    .replace(/^the (?:word|term|idiom|phrase|saying|expression) /, '');
   if (!wanted || !phrase) return null;
-  if (wanted === 'thing' && (isOutsideBooks(query) || phrase.split(' ').some(isSmall) || phrase.length < 3)) return null;
+  if (
+    wanted === 'thing' &&
+    (isOutsideBooks(query) || phrase.split(' ').some(isSmall) || phrase.length < 3)
+  )
+    return null;
 
   const idiom = wanted === 'meaning' || wanted === 'thing' ? await lookUpIdiom(db, phrase) : null;
-  const entry = idiom ? null : ((await findEntry(db, phrase.replace(/^(?:an?|to) /, ''))) ?? (await correctedEntry(db, phrase)));
-  const text = idiom ? `“${idiom.phrase}”: ${idiom.meaning}\nFor example: ${idiom.example}` : entry && describe(entry, wanted);
-  if (!text || (isYoung(band) && (soundsMature(text) || (await isMatureTopic(db, query))))) return null;
+  const entry = idiom
+    ? null
+    : ((await findEntry(db, phrase.replace(/^(?:an?|to) /, ''))) ??
+      (await correctedEntry(db, phrase)));
+  const text = idiom
+    ? `“${idiom.phrase}”: ${idiom.meaning}\nFor example: ${idiom.example}`
+    : entry && describe(entry, wanted);
+  if (!text || (isYoung(band) && (soundsMature(text) || (await isMatureTopic(db, query)))))
+    return null;
   return { ...plainAnswer('word', text), lookup: idiom?.phrase ?? entry!.word };
 }

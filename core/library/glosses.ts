@@ -1,5 +1,5 @@
 import { fold } from '../text/fold';
-import { stemsOf } from './terms';
+import { termsOf } from './terms';
 
 const ARTICLE = {
   english: /^(?:an?|the|to) (?=\S)/,
@@ -10,5 +10,5 @@ export type GlossSide = keyof typeof ARTICLE;
 
 /** What one side of a word pair is filed under: "the dogs" as "dog", "el perro" as "perro". */
 export function glossKey(side: GlossSide, phrase: string): string {
-  return stemsOf(fold(phrase).replace(ARTICLE[side], '')).join('');
+  return termsOf(fold(phrase).replace(ARTICLE[side], '')).join('');
 }

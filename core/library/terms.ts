@@ -9,7 +9,9 @@ const SMALL = new Set(
   `a an the this that these those it its they them their he him his she her i me my we us our you your
   is are was were be been being am do does did has have had will would shall should can could might must
   of to in on at by for from with as into onto about and or but if so than then there also just very
-  what which who whom whose when where why how some any such each both not while whether`.split(/\s+/),
+  what which who whom whose when where why how some any such each both not while whether`.split(
+    /\s+/,
+  ),
 );
 
 /** Things written in several ways, and signs that are asked for by name. */
@@ -34,7 +36,11 @@ export function wordsOf(text: string): string[] {
     (rewritten, [pattern, to]) => rewritten.replace(pattern, to),
     fold(text.replace(/\bUS\b/g, 'USA')),
   );
-  return plain.replace(/\b(?:[a-z]\.){2,}/g, (initials) => `${initials.replace(/\./g, '')} `).match(/[\p{L}\p{N}]+/gu) ?? [];
+  return (
+    plain
+      .replace(/\b(?:[a-z]\.){2,}/g, (initials) => `${initials.replace(/\./g, '')} `)
+      .match(/[\p{L}\p{N}]+/gu) ?? []
+  );
 }
 
 export function isSmall(word: string): boolean {
@@ -57,7 +63,7 @@ export function stemOf(word: string): string {
   return isSmall(stem) ? `${stem}e` : stem;
 }
 
-export function stemsOf(text: string): string[] {
+export function termsOf(text: string): string[] {
   return wordsOf(text).map(stemOf);
 }
 

@@ -1,4 +1,4 @@
-import { stemsOf } from '@chalkpack/core/library/terms';
+import { termsOf } from '@chalkpack/core/library/terms';
 import { LIBRARY_SUBJECTS, type LibrarySubject } from '@chalkpack/schemas/school';
 import type { Draft } from '../library/draft';
 
@@ -10,7 +10,7 @@ export function subjectGuesser(lessons: Draft[]): (text: string) => LibrarySubje
   const subjects = LIBRARY_SUBJECTS.map((subject) => {
     const stems = lessons
       .filter((lesson) => lesson.subject === subject)
-      .flatMap(({ title, body }) => [...new Set(stemsOf(`${title} ${body}`))]);
+      .flatMap(({ title, body }) => [...new Set(termsOf(`${title} ${body}`))]);
     const counts = new Map<string, number>();
     for (const stem of stems) {
       counts.set(stem, (counts.get(stem) ?? 0) + 1);
@@ -20,7 +20,7 @@ export function subjectGuesser(lessons: Draft[]): (text: string) => LibrarySubje
   }).filter(({ total }) => total > 0);
 
   return (text) => {
-    const stems = [...new Set(stemsOf(text))].filter((stem) => known.has(stem));
+    const stems = [...new Set(termsOf(text))].filter((stem) => known.has(stem));
     const scored = subjects.map(({ subject, counts, total }) => ({
       subject,
       score: stems.reduce(

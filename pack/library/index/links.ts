@@ -8,9 +8,6 @@ import { Tally } from './weights';
 const ALIKE = { sharedName: 0.12, sameTopic: 0.45, followUp: 0.1 };
 const FOLLOW_UPS = 4;
 
-/** Terms in more titles than this are too general to find a passage's neighbours by. */
-const MOST_TITLES = 60;
-
 export interface Linkable {
   number: number;
   draft: Draft;
@@ -35,11 +32,14 @@ interface Profile extends Linkable {
 
 function profile(passage: Linkable, weightOf: (term: string) => number): Profile {
   const { names, asked, sentences } = passage.card;
-  const telling = (terms: string): string[] => splitTerms(terms).filter((term) => !isSmall(term) && term[0] !== '#');
+  const telling = (terms: string): string[] =>
+    splitTerms(terms).filter((term) => !isSmall(term) && term[0] !== '#');
   const key = ({ terms }: { terms: string }): string => keyOf(splitTerms(terms));
   const counts = new Tally();
   counts.add([...asked.map(({ terms }) => terms), ...sentences].flatMap(telling));
-  const weighted = [...counts].map(([term, count]) => [term, Math.sqrt(count) * weightOf(term)] as const);
+  const weighted = [...counts].map(
+    ([term, count]) => [term, Math.sqrt(count) * weightOf(term)] as const,
+  );
   const length = Math.hypot(...weighted.map(([, weight]) => weight));
   return {
     ...passage,
@@ -58,28 +58,45 @@ function likeness(a: Profile, b: Profile): number {
 
 function isSameTopic(a: Profile, b: Profile, alike: number): boolean {
   if (a.draft.subject !== b.draft.subject && alike < ALIKE.sameTopic) return false;
-  const sharesName = a.mainKeys.some((key) => b.keys.has(key)) || b.mainKeys.some((key) => a.keys.has(key));
+  const sharesName =
+    a.mainKeys.some((key) => b.keys.has(key)) || b.mainKeys.some((key) => a.keys.has(key));
   const holds = (outer: Profile, inner: Profile): boolean =>
-    inner.mainKeys[0]?.split('_').slice(1).every((term) => outer.titleTerms.includes(term)) ?? false;
-  return sharesName ? alike >= ALIKE.sharedName : alike >= ALIKE.sameTopic && (holds(a, b) || holds(b, a));
+    inner.mainKeys[0]
+      ?.split('_')
+      .slice(1)
+      .every((term) => outer.titleTerms.includes(term)) ?? false;
+  return sharesName
+    ? alike >= ALIKE.sharedName
+    : alike >= ALIKE.sameTopic && (holds(a, b) || holds(b, a));
+}
+
+function byTitleTerm(lessons: Profile[]): Map<string, Profile[]> {
+  const titled = new Map<string, Profile[]>();
+  for (const lesson of lessons) {
+    for (const term of lesson.titleTerms) titled.set(term, [...(titled.get(term) ?? []), lesson]);
+  }
+  return titled;
 }
 
 /** For each passage, the likest lesson on its topic in each band, then the likest on other topics. */
 export function findLinks(passages: Linkable[], weightOf: (term: string) => number): Link[] {
   const profiles = passages.map((passage) => profile(passage, weightOf));
-  const titled = new Map<string, Profile[]>();
-  for (const lesson of profiles.filter(({ draft }) => draft.kind === 'lesson')) {
-    for (const term of lesson.titleTerms) titled.set(term, [...(titled.get(term) ?? []), lesson]);
-  }
+  const lessons = profiles.filter(({ draft }) => draft.kind === 'lesson');
+  const titled = byTitleTerm(lessons);
+  const shelves = new Map(
+    [...new Set(lessons.map(({ draft }) => draft.subject + draft.grade))].map((shelf) => [
+      shelf,
+      byTitleTerm(lessons.filter(({ draft }) => draft.subject + draft.grade === shelf)),
+    ]),
+  );
 
   return profiles.flatMap((passage) => {
     const { number, draft } = passage;
-    const mentioned = [...passage.vector.keys()]
-      .map((term) => titled.get(term) ?? [])
-      .filter((lessons) => lessons.length <= MOST_TITLES)
-      .flat()
-      .filter((lesson) => lesson.draft.grade === draft.grade && lesson.draft.subject === draft.subject);
-    const neighbours = [...new Set([...passage.titleTerms.flatMap((term) => titled.get(term) ?? []), ...mentioned])]
+    const onShelf = shelves.get(draft.subject + draft.grade);
+    const mentioned = [...passage.vector.keys()].flatMap((term) => onShelf?.get(term) ?? []);
+    const neighbours = [
+      ...new Set([...passage.titleTerms.flatMap((term) => titled.get(term) ?? []), ...mentioned]),
+    ]
       .filter((lesson) => lesson !== passage)
       .map((lesson) => ({ lesson, alike: likeness(passage, lesson) }))
       .filter(({ alike }) => alike >= ALIKE.followUp)
@@ -90,12 +107,19 @@ export function findLinks(passages: Linkable[], weightOf: (term: string) => numb
     for (const { lesson, alike } of neighbours) {
       const { grade, subject } = lesson.draft;
       const isPeer = draft.kind === 'lesson' && grade === draft.grade;
-      if (!isPeer && isSameTopic(passage, lesson, alike)) same.set(grade, same.get(grade) ?? lesson);
+      if (!isPeer && isSameTopic(passage, lesson, alike))
+        same.set(grade, same.get(grade) ?? lesson);
       else if (grade === draft.grade && subject === draft.subject) next.push(lesson);
     }
     return [
-      ...[...same.values()].map((lesson): Link => ({ number, target: lesson.number, relation: 'same' })),
-      ...next.slice(0, FOLLOW_UPS).map((lesson): Link => ({ number, target: lesson.number, relation: 'next' })),
+      ...[...same.values()].map((lesson): Link => ({
+        number,
+        target: lesson.number,
+        relation: 'same',
+      })),
+      ...next
+        .slice(0, FOLLOW_UPS)
+        .map((lesson): Link => ({ number, target: lesson.number, relation: 'next' })),
     ];
   });
 }

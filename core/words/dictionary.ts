@@ -2,7 +2,7 @@ import type { SqlReader } from '../ports';
 import { readEntry, type Entry } from './entry';
 import { findBases } from './forms';
 import { searchKey, wordKey } from './key';
-import { suggestSpellings } from './speller';
+import { likelierWords, suggestSpellings } from './speller';
 
 const COMPLETIONS = 6;
 
@@ -11,20 +11,27 @@ export interface LookUp {
   how: 'exact' | 'form' | 'spelling' | 'none';
   /** Other words that may have been meant. */
   others: string[];
+  /** The entry of a form that is a word in its own right too, as "saw" is. */
+  also?: Entry;
 }
 
 /** Finds a word as typed, as a form of another word, or else by correcting its spelling. */
 export async function lookUp(db: SqlReader, text: string): Promise<LookUp> {
   const key = searchKey(text);
   const found = await findWord(db, key);
+  if (found?.how === 'exact' && found.others.length === 0) {
+    return { ...found, others: await likelierWords(db, key) };
+  }
   if (found) return found;
 
-  const [best, ...others] = await suggestSpellings(db, key);
-  const entry = best === undefined ? null : await findEntry(db, best);
+  const others = await suggestSpellings(db, key);
+  const best = (await withoutEnding(db, key)) ?? others[0];
+  const meant = best === undefined ? null : await findWord(db, wordKey(best));
+  if (!meant) return { entry: null, how: 'none', others: [] };
   return {
-    entry,
-    how: entry ? 'spelling' : 'none',
-    others: others.filter((word) => word !== entry?.word),
+    ...meant,
+    how: 'spelling',
+    others: others.filter((word) => word !== best && word !== meant.entry?.word),
   };
 }
 
@@ -65,7 +72,15 @@ async function findWord(db: SqlReader, key: string): Promise<LookUp | null> {
     const entry = await readEntry(db, candidate);
     if (!entry) continue;
     const others = bases.map(({ base }) => base).filter((base) => base !== candidate);
-    return { entry, how: 'form', others };
+    return { entry, how: 'form', others, also: exact ?? undefined };
   }
   return null;
+}
+
+/** Young children give regular endings to everyday words that take none: "sheeps", "runned". */
+async function withoutEnding(db: SqlReader, key: string): Promise<string | undefined> {
+  const stem = key.replace(/([^ls])\1ed$|ed$|s$/, '$1');
+  const part = key.endsWith('s') ? 'noun' : 'verb';
+  const first = stem === key ? undefined : (await readEntry(db, stem))?.senses[0];
+  return first?.modelWritten && first.partOfSpeech === part ? stem : undefined;
 }

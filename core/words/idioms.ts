@@ -1,12 +1,13 @@
 import type { SqlReader } from '../ports';
 import { splitList } from './entry';
 import { findBases } from './forms';
-import { shareFound, toTerms, totalWeight, type Term } from './idiomMatch';
+import { fitOf, toTerms, totalWeight, type Fit, type IdiomTerms, type Term } from './idiomMatch';
 import { searchKey, wordKey } from './key';
 import { suggestSpellings, unknownWords } from './speller';
 
 /** The share of a search's words that an idiom must have. */
 const ENOUGH = 0.65;
+const MOST_CORRECTED = 3;
 
 export interface Idiom {
   id: number;
@@ -17,23 +18,9 @@ export interface Idiom {
   groups: string[];
 }
 
-/** The words by which an idiom is found. */
-export interface IdiomTerms {
-  wordings: Term[][];
-  meaning: Term[];
-}
-
 type IdiomRow = Omit<Idiom, 'groups'> & { topics: string };
 
-interface Match {
-  idiom: Idiom;
-  /** The share of the search that is in the phrase. */
-  typed: number;
-  /** The share of the phrase that is in the search. */
-  whole: number;
-  /** The share of the search that is in the meaning. */
-  meant: number;
-}
+type Match = Fit & { idiom: Idiom };
 
 const COLUMNS = 'id, phrase, meaning, example, topics';
 
@@ -44,18 +31,32 @@ function toIdiom({ id, phrase, meaning, example, topics }: IdiomRow): Idiom {
 /** Idioms by their words, whole, in part or inflected, and then by their meaning. */
 export async function searchIdioms(db: SqlReader, text: string): Promise<Idiom[]> {
   const key = searchKey(text);
-  const found = rank(await matchIdioms(db, key, true));
-  if (found.length > 0) return found;
-  const corrected = await correct(db, key);
-  return corrected === key ? [] : rank(await matchIdioms(db, corrected, true));
+  const words = key.split(' ');
+  const unknown = await unknownWords(db, words);
+  const unfinished = words.length > 1 || unknown.length > 0;
+  const found = rank(await matchIdioms(db, await readTerms(db, key), unfinished));
+  if (found.length > 0 || unknown.length === 0 || unknown.length > MOST_CORRECTED) return found;
+
+  const corrected = await Promise.all(
+    words.map(async (word) =>
+      unknown.includes(word) ? ((await suggestSpellings(db, word, 1))[0] ?? word) : word,
+    ),
+  );
+  return rank(await matchIdioms(db, await readTerms(db, wordKey(corrected.join(' '))), false));
 }
 
 /** The idiom that this text is, give or take small words and inflection. */
 export async function lookUpIdiom(db: SqlReader, text: string): Promise<Idiom | null> {
-  const key = wordKey(text);
-  if (!key.includes(' ')) return null;
-  const matches = await matchIdioms(db, key, false);
+  const search = await readTerms(db, wordKey(text));
+  // "A pickle" is a thing to eat, however close it comes to "in a pickle".
+  if (totalWeight(search) <= 1) return null;
+  const matches = await matchIdioms(db, search, false);
   return rank(matches.filter(({ typed, whole }) => typed >= 0.75 && whole >= 0.75))[0] ?? null;
+}
+
+/** What an idiom is sorted by: its words, without a first "a" or "the". */
+export function idiomOrder(phrase: string): string {
+  return wordKey(phrase).replace(/^(an?|the) /, '');
 }
 
 /** Idioms from A to Z: all of them, or those of one group. */
@@ -92,12 +93,12 @@ function rank(matches: Match[]): Idiom[] {
     .map(({ idiom }) => idiom);
 }
 
-/** With `unfinished`, the last word may be only the start of one. */
-async function matchIdioms(db: SqlReader, key: string, unfinished: boolean): Promise<Match[]> {
+async function readTerms(db: SqlReader, key: string): Promise<Term[]> {
   const forms = await findBases(db, key.split(' '));
-  const search = toTerms(key, (word) =>
-    forms.filter(({ form }) => form === word).map(({ base }) => base),
-  );
+  return toTerms(key, (word) => forms.filter(({ form }) => form === word).map(({ base }) => base));
+}
+
+async function matchIdioms(db: SqlReader, search: Term[], unfinished: boolean): Promise<Match[]> {
   const heaviest = Math.max(...search.map(({ weight }) => weight));
   const clues = search.filter(({ weight }) => weight === heaviest).flatMap(({ stems }) => stems);
   const rows = await db.all<IdiomRow & { terms: string }>(
@@ -105,30 +106,8 @@ async function matchIdioms(db: SqlReader, key: string, unfinished: boolean): Pro
      WHERE EXISTS (SELECT 1 FROM json_each(?) WHERE instr(terms, '"' || value))`,
     [JSON.stringify(clues)],
   );
-  const last = search.at(-1);
-  const isStart = unfinished && last && (await unknownWords(db, [last.word])).length > 0;
-
   return rows.map((row) => {
-    const { wordings, meaning } = JSON.parse(row.terms) as IdiomTerms;
-    const [best] = wordings
-      .map((wording) => {
-        const finished = isStart && wording.find(({ word }) => word.startsWith(last.word));
-        const terms = finished ? [...search.slice(0, -1), finished] : search;
-        const typed = shareFound(terms, wording);
-        // One word of a long search does not make a whole idiom.
-        const telling = totalWeight(wording) >= 2 || typed >= 0.5;
-        return { typed, whole: telling ? shareFound(wording, terms) : 0 };
-      })
-      .sort((a, b) => b.typed + b.whole - a.typed - a.whole);
-    return { idiom: toIdiom(row), ...best!, meant: shareFound(search, meaning) };
+    const fit = fitOf(search, JSON.parse(row.terms) as IdiomTerms, unfinished);
+    return { ...fit, idiom: { ...toIdiom(row), phrase: fit.phrase } };
   });
-}
-
-async function correct(db: SqlReader, key: string): Promise<string> {
-  const words = key.split(' ');
-  const unknown = await unknownWords(db, words);
-  const corrected = words.map(async (word) =>
-    unknown.includes(word) ? ((await suggestSpellings(db, word, 1))[0] ?? word) : word,
-  );
-  return wordKey((await Promise.all(corrected)).join(' '));
 }

@@ -80,12 +80,16 @@ async function findAnagrams(db: SqlReader, letters: string, limit: number): Prom
 function madeFrom(pool: string): string {
   const wild = countOf('?', pool);
   const distinct = [...new Set(pool.replaceAll('?', ''))];
+  const atMost = (count: number, letter: string): string =>
+    `word NOT GLOB '${`*${letter}`.repeat(count + 1)}*'`;
+  const fewOthers = atMost(wild, `[^?${distinct.join('')}]`);
+  if (wild === 0) {
+    return [fewOthers, ...distinct.map((one) => atMost(countOf(one, pool), one))].join(' AND ');
+  }
   const supplied = distinct.map(
     (letter) => `min(${countOf(letter, pool)}, size - length(replace(word, '${letter}', '')))`,
   );
-  const enough = `${[wild, ...supplied].join(' + ')} >= size`;
-  // The GLOB cheaply rules out most words before any letters are counted.
-  return wild > 0 ? enough : `word NOT GLOB '*[^${distinct.join('')}]*' AND ${enough}`;
+  return `${fewOthers} AND ${[wild, ...supplied].join(' + ')} >= size`;
 }
 
 async function findMatches(db: SqlReader, conditions: string[], limit: number): Promise<Matches> {

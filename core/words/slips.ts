@@ -1,26 +1,31 @@
 /** What each kind of slip costs. Children mostly get vowels, doubles and silent letters wrong. */
-const COST = { other: 1, vowel: 0.55, alike: 0.55, swap: 0.55, double: 0.3, quiet: 0.6 };
+const COST = { other: 1, vowel: 0.7, alike: 0.5, swap: 0.5, double: 0.3, quiet: 0.6 };
 
 /** Leaving a letter out is commoner than adding one. */
 const EXTRA_LETTER = 0.2;
 
 const VOWELS = 'aeiouy';
-const QUIET = 'aeiouyhwg';
+const QUIET = 'aeiouyghrw';
 const SOUND_ALIKE: Record<string, string> = {
+  a: 'e',
   b: 'd',
   c: 'ksq',
-  d: 'tb',
+  d: 'b',
+  e: 'ai',
   f: 'vp',
   g: 'j',
+  i: 'ey',
   j: 'g',
   k: 'cq',
   m: 'n',
   n: 'm',
+  o: 'u',
   s: 'czxt',
   t: 'd',
-  u: 'w',
+  u: 'aow',
   v: 'f',
   w: 'u',
+  y: 'i',
   z: 's',
 };
 
@@ -52,7 +57,7 @@ export function slipCost(typed: string, meant: string): number {
 }
 
 function gapCost(word: string, at: number): number {
-  if (word[at] === word[at - 1]) return COST.double;
+  if (word[at] === word[at - 1] || word[at] === ' ' || word[at] === "'") return COST.double;
   return QUIET.includes(word[at]!) ? COST.quiet : COST.other;
 }
 

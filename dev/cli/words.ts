@@ -1,3 +1,7 @@
-import type { Command } from './command';
+import { wordSearch, wordsAsText } from '@chalkpack/core/words/text';
+import { answerLines, type Command } from './command';
 
-export const run: Command = () => Promise.reject(new Error('Not built yet.'));
+export const run: Command = async ({ openPack }) => {
+  const db = await openPack();
+  await answerLines(wordSearch, (search) => wordsAsText(db, search));
+};

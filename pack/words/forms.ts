@@ -3,7 +3,10 @@ import { regularForms } from './inflect';
 import type { Sources } from './sources';
 
 /** How much more used a word must be than a regular form with its own entry, to be shown for it. */
-const LEAD = 8;
+const LEAD = 4;
+
+/** A base this much rarer than its form is not what anyone meant: "physics" is not "physic". */
+const UNLIKELY_BASE = 20;
 
 export interface Base {
   key: string;
@@ -19,17 +22,18 @@ export type Forms = Map<string, Base[]>;
 export function gatherForms(headwords: Headwords, sources: Sources): Forms {
   const forms: Forms = new Map();
 
+  // A form from our own list has no part of speech, and always leads.
   const add = (form: string, key: string, part: string | null): void => {
     const base = headwords.get(key);
     const senses = base?.senses.filter((sense) => part === null || sense.part === part) ?? [];
     if (!base || senses.length === 0 || form === key) return;
 
     const own = headwords.get(form);
-    const ownSenses = own?.senses.filter((sense) => sense.own || sense.count || !isName(sense));
     const used = timesUsed(senses) + 1;
-    const lead = /(s|ed|ing|er|est)$/.test(form) && part !== null ? LEAD : 1;
+    const lead = /(s|ed|ing|er|est)$/.test(form) ? LEAD : 1;
     const leads =
-      !ownSenses?.length || (!ownSenses[0]!.own && used >= lead * (timesUsed(ownSenses) + 1));
+      !own || part === null || (!own.senses[0]!.own && used >= lead * (timesUsed(own.senses) + 1));
+    if (!leads && (base.rarity ?? Infinity) > (own.rarity ?? 0) + UNLIKELY_BASE) return;
     const offered =
       base.rarity !== null && own?.rarity !== null && !sources.screening.unoffered.has(form);
     const rarity = offered ? Math.max(base.rarity! + 3, rarityOf(form, [], sources)) : null;

@@ -1,0 +1,29 @@
+import type { Idiom } from '@chalkpack/core/words/idioms';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from '../../components/Text';
+import { space } from '../../theme/measures';
+import { ListenButton } from './ListenButton';
+
+export function IdiomRow({ idiom: { phrase, meaning, example } }: { idiom: Idiom }): ReactNode {
+  return (
+    <View style={styles.row}>
+      <View style={styles.top}>
+        <Text role="heading" aria-level={2} size="large" bold style={styles.phrase}>
+          {phrase}
+        </Text>
+        <ListenButton name={phrase} text={`${phrase}. ${meaning} ${example}`} />
+      </View>
+      <Text selectable>{meaning}</Text>
+      <Text size="small" tone="soft">
+        “{example}”
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { padding: space.lg, paddingTop: space.sm, gap: 2 },
+  top: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  phrase: { flex: 1 },
+});

@@ -1,0 +1,57 @@
+import type { Entry } from '@chalkpack/core/words/entry';
+import { thesaurusSenses } from '@chalkpack/core/words/thesaurus';
+import { useState, type ReactNode } from 'react';
+import { Button } from '../../components/Button';
+import { Panel, Section } from '../../components/layout';
+import { Text } from '../../components/Text';
+import { EntryHeading } from './EntryHeading';
+import { SenseLabel } from './SenseLabel';
+import { WordChips } from './WordChips';
+
+const SENSES_AT_A_TIME = 4;
+
+const LISTS = [
+  ['Synonyms', 'synonyms'],
+  ['Opposites', 'opposites'],
+  ['Related', 'related'],
+] as const;
+
+export function ThesaurusEntry({ entry }: { entry: Entry }): ReactNode {
+  const [count, setCount] = useState(SENSES_AT_A_TIME);
+  const senses = thesaurusSenses(entry);
+  if (senses.length === 0) {
+    return (
+      <Panel>
+        <EntryHeading entry={entry} />
+        <Text>{entry.senses[0]!.definition}</Text>
+        <Text size="small" tone="soft">
+          The thesaurus has no other words for this one.
+        </Text>
+      </Panel>
+    );
+  }
+  return (
+    <>
+      {senses.slice(0, count).map((sense, at) => [
+        <Panel key={at}>
+          {at === 0 && <EntryHeading entry={entry} />}
+          <SenseLabel sense={sense} />
+          <Text>{sense.definition}</Text>
+        </Panel>,
+        LISTS.filter(([, list]) => sense[list].length > 0).map(([title, list]) => (
+          <Section key={list} title={title}>
+            <WordChips words={sense[list]} />
+          </Section>
+        )),
+      ])}
+      {senses.length > count && (
+        <Button
+          kind="grey"
+          icon="chevron-down"
+          label="More meanings"
+          onPress={() => setCount(count + SENSES_AT_A_TIME)}
+        />
+      )}
+    </>
+  );
+}

@@ -5,6 +5,7 @@ const INVISIBLE = /[^\P{Cc}\s]|[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\u206
 
 /** A name or a number as it is stored: NFC, with single spaces and nothing invisible. */
 export function tidy(text: string): string {
+  if (!/[^!-~]/.test(text)) return text;
   return text.replace(INVISIBLE, '').replace(/\s+/g, ' ').trim().normalize('NFC');
 }
 

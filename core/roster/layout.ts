@@ -78,12 +78,20 @@ export function suggestLayout(table: Table): Layout {
       (column) =>
         sample.filter((row) => pattern.test(textAt(row, column))).length > sample.length / 2,
     );
-  const [first = 0, second] = mostly(/^\p{L}[^\d@]*$/u);
-  const together = { start, firstName: second ?? first, lastName: first };
-  const studentNo = columnsFor('studentNo', cells)[0] ?? null;
-  if (mostly(/,/).includes(first)) return { ...together, studentNo, names: 'lastFirst' };
-  if (second === undefined || mostly(/ /).includes(first)) {
-    return { ...together, studentNo, names: 'firstLast' };
-  }
-  return { start, names: 'apart', firstName: first, lastName: second, studentNo };
+  const isUnique = (column: number): boolean =>
+    new Set(sample.map((row) => textAt(row, column))).size === sample.length;
+  const [studentNo = mostly(/^[A-Z]*\d{3,}$/).find(isUnique) ?? null] = columnsFor(
+    'studentNo',
+    cells,
+  );
+  const [headedFirst] = columnsFor('firstName', cells);
+  const [headedLast] = columnsFor('lastName', cells);
+  const wordy = mostly(/^\p{L}[^\d@]*$/u);
+  const firstName = headedFirst ?? wordy.find((column) => column !== headedLast) ?? 0;
+  const lastName = headedLast ?? wordy.find((column) => column !== firstName);
+  const holdsBoth = headedFirst === undefined && mostly(/[ ,]/).includes(firstName);
+  if (lastName !== undefined && !holdsBoth)
+    return { start, names: 'apart', firstName, lastName, studentNo };
+  const names = mostly(/,/).includes(firstName) ? 'lastFirst' : 'firstLast';
+  return { start, names, firstName, lastName: firstName, studentNo };
 }

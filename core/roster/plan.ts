@@ -21,7 +21,7 @@ export interface ImportPlan {
 }
 
 /** Bytes that are not UTF-8, UTF-8 once opened as Windows-1252, or a script saved as "???". */
-const GARBLED = /\uFFFD|Ã[\u00a1-\u00bf]|â€|^\?+ \?[? ]+$/;
+const GARBLED = /\uFFFD|Ã[\u00a1-\u00bf]|â€|^\?{2,} [? ]+$/;
 /** What Excel leaves of a long number when it saves a CSV file. */
 const ROUNDED_NUMBER = /^\d([.,]\d+)?E\+\d\d$/;
 

@@ -1,5 +1,5 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
-import { unzipSync } from 'fflate';
+import { unzipSync, ZipPassThrough } from 'fflate';
 import { MAX_UNZIPPED_BYTES, tooBigUnzipped } from '../limits';
 import { tagsNamed } from './xml';
 
@@ -10,6 +10,9 @@ export interface Link {
   kind: string;
   path: string;
 }
+
+/** A record in a zip's central directory. */
+const ENTRY = { signature: 0x02014b50, checksumAt: 16, length: 46 };
 
 /** The zip around a workbook. Only the parts that are asked for are unzipped. */
 export class Archive {
@@ -31,7 +34,22 @@ export class Archive {
       },
     });
     const [part] = Object.values(parts);
-    return part ? legacyHookDecode(part) : '';
+    if (!part) return '';
+    if (!this.listsChecksumOf(part)) throw new Error(`${path} fails its checksum.`);
+    return legacyHookDecode(part);
+  }
+
+  /** fflate checks none, so one bad byte could change a name unnoticed. */
+  private listsChecksumOf(part: Uint8Array): boolean {
+    const summer = new ZipPassThrough('');
+    summer.ondata = () => {};
+    summer.push(part, true);
+    const zip = new DataView(this.bytes.buffer, this.bytes.byteOffset, this.bytes.length);
+    for (let at = zip.byteLength - ENTRY.length; at >= 0; at--) {
+      if (zip.getUint32(at, true) !== ENTRY.signature) continue;
+      if (zip.getUint32(at + ENTRY.checksumAt, true) === summer.crc >>> 0) return true;
+    }
+    return false;
   }
 
   /** The links of the part at `path` or, given '', of the archive itself. */

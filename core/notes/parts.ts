@@ -8,8 +8,9 @@ export type NoteText = Pick<Note, 'title' | 'body'>;
 export function noteParts({ title, body }: NoteText): NoteText[] {
   return splitText(body, NOTE_BODY_LIMIT).map((piece, index, { length }) => {
     const number = length > 1 ? ` (${index + 1} of ${length})` : '';
-    const short = headline(title, NOTE_TITLE_LIMIT - number.length);
-    return { title: (short + number).trim(), body: piece };
+    const name = length > 1 ? noteName({ title: title.trim(), body }) : title;
+    const short = headline(name, NOTE_TITLE_LIMIT - number.length);
+    return { title: short + number, body: piece };
   });
 }
 

@@ -1,6 +1,94 @@
-import type { ReactNode } from 'react';
+import { agenda, history, type AgendaEntry } from '@chalkpack/core/planner/agenda';
+import { dayHeading } from '@chalkpack/core/planner/wording';
+import type { PlannerItem } from '@chalkpack/schemas/records/study';
+import { useNavigation } from '@react-navigation/native';
+import { parseISO } from 'date-fns/parseISO';
+import { useMemo, useState, type ReactNode } from 'react';
+import { EmptyState } from '../../components/EmptyState';
+import { Section } from '../../components/layout';
+import { List } from '../../components/List';
 import { Screen } from '../../components/Screen';
+import { Segments } from '../../components/Segments';
+import { useAppDispatch, useRecords } from '../../hooks/store';
+import { commit, put } from '../../state/records';
+import { SwipeGroup } from '../subjects/SwipeRow';
+import { useNow } from '../timer/useNow';
+import { PlannerRow } from './PlannerRow';
 
 export function PlannerScreen(): ReactNode {
-  return <Screen title="Planner">{null}</Screen>;
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const items = useRecords('plannerItems');
+  const now = useNow(15_000);
+  const [view, setView] = useState<'upcoming' | 'done'>('upcoming');
+  // What was just ticked stays in its place, so that a slip of the thumb is easy to take back.
+  const [ticked, setTicked] = useState<readonly string[]>([]);
+  const done = useMemo(() => history(items.filter((item) => item.done)), [items]);
+  const open = items.filter((item) => !item.done || ticked.includes(item.id));
+
+  function show(next: typeof view): void {
+    setView(next);
+    setTicked([]);
+  }
+
+  function add(): void {
+    show('upcoming');
+    navigation.navigate('PlannerItem', {});
+  }
+
+  function toggle(item: PlannerItem): void {
+    setTicked([...ticked, item.id]);
+    dispatch(commit(put('plannerItems', { ...item, done: !item.done })));
+  }
+
+  function heading({ group }: AgendaEntry): ReactNode {
+    if (group === 'overdue') return <Section title="Overdue" tone="bad" />;
+    return <Section title={group === 'undated' ? 'No date' : dayHeading(parseISO(group), now)} />;
+  }
+
+  return (
+    <Screen title="Planner" scroll={false} add={{ label: 'Add to planner', onPress: add }}>
+      <Segments
+        label="Show"
+        value={view}
+        onChange={show}
+        options={[
+          { value: 'upcoming', label: `Upcoming ${items.length - done.length}` },
+          { value: 'done', label: `Done ${done.length}` },
+        ]}
+      />
+      <SwipeGroup>
+        <List
+          key={view}
+          items={view === 'done' ? done : agenda(open, now)}
+          keyOf={({ item }) => item.id}
+          sections={{ keyOf: ({ group }) => group, heading }}
+          row={({ item, group }) => (
+            <PlannerRow
+              item={item}
+              readOn={group === 'overdue' ? now : undefined}
+              onToggle={() => toggle(item)}
+            />
+          )}
+          empty={
+            view === 'done' ? (
+              <EmptyState
+                emoji="✅"
+                title="Nothing done yet"
+                detail="Tap the circle beside your work when you finish it."
+                action={{ label: 'See what’s next', onPress: () => show('upcoming') }}
+              />
+            ) : (
+              <EmptyState
+                emoji="🗓️"
+                title="Nothing planned"
+                detail="Add work that is due, or set aside time to study."
+                action={{ label: 'Plan something', onPress: add }}
+              />
+            )
+          }
+        />
+      </SwipeGroup>
+    </Screen>
+  );
 }

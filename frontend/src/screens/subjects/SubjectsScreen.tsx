@@ -1,10 +1,55 @@
-import type { ReactNode } from 'react';
+import { searchNotes } from '@chalkpack/core/notes/search';
+import { plural } from '@chalkpack/core/text/amounts';
+import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { EmptyState } from '../../components/EmptyState';
+import { Section } from '../../components/layout';
 import { Screen } from '../../components/Screen';
+import { SearchField } from '../../components/TextField';
+import { useAppSelector } from '../../hooks/store';
+import { NoteList } from './NoteList';
+import { SubjectList } from './SubjectList';
+import { SubjectNameDialog } from './SubjectNameDialog';
+import { useNotesInView } from './useNotesInView';
 
 export function SubjectsScreen(): ReactNode {
+  const totals = useAppSelector(
+    ({ records: { subjects, notes } }) =>
+      `${plural(subjects.length, 'subject')} · ${plural(notes.length, 'note')}`,
+  );
+  const [adding, setAdding] = useState(false);
+  const [typed, setTyped] = useState('');
+  const query = useDeferredValue(typed.trim());
+  const add = (): void => setAdding(true);
   return (
-    <Screen kind="tab" title="Subjects">
-      {null}
+    <Screen
+      kind="tab"
+      title="Subjects"
+      subtitle={totals}
+      scroll={false}
+      add={query ? undefined : { label: 'Add subject', onPress: add }}
+    >
+      <SearchField label="Search your notes" value={typed} onChangeText={setTyped} />
+      {query ? <Matches query={query} /> : <SubjectList onAdd={add} />}
+      {adding && <SubjectNameDialog onClose={() => setAdding(false)} />}
     </Screen>
+  );
+}
+
+function Matches({ query }: { query: string }): ReactNode {
+  const notes = useNotesInView();
+  const found = useMemo(() => searchNotes(notes, query), [notes, query]);
+  return (
+    <NoteList
+      notes={found}
+      query={query}
+      header={found.length > 0 && <Section title={`${plural(found.length, 'note')} found`} />}
+      empty={
+        <EmptyState
+          emoji="🔍"
+          title="No notes found"
+          detail="Check the spelling, or try fewer words."
+        />
+      }
+    />
   );
 }

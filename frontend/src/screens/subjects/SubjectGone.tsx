@@ -1,0 +1,22 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { EmptyState } from '../../components/EmptyState';
+import { Screen } from '../../components/Screen';
+
+/** For a screen that was left open while its subject went, as in a restore. */
+export function SubjectGone(): ReactNode {
+  const navigation = useNavigation();
+  return (
+    <Screen title="Subjects">
+      <EmptyState
+        emoji="🍃"
+        title="This subject is gone"
+        detail="It was deleted, or replaced by a backup."
+        action={{
+          label: 'See subjects',
+          onPress: () => navigation.dispatch(StackActions.popTo('Subjects')),
+        }}
+      />
+    </Screen>
+  );
+}

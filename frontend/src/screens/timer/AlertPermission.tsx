@@ -1,0 +1,32 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { AppState } from 'react-native';
+import { Notice } from '../../components/Notice';
+import { useAppDispatch } from '../../hooks/store';
+import { useServices } from '../../hooks/useServices';
+import { syncAlerts } from '../../state/alerts';
+
+/** Mounted once an alert is needed. It asks for notifications, and says so if they are off. */
+export function AlertPermission({ without }: { without: string }): ReactNode {
+  const dispatch = useAppDispatch();
+  const { alerts, openSystemSettings } = useServices();
+  const [allowed, setAllowed] = useState(true);
+
+  useEffect(() => {
+    function check(): void {
+      void dispatch(syncAlerts());
+      alerts.isAllowed().then(setAllowed, () => setAllowed(false));
+    }
+    alerts.ask().then(check, check);
+    const watch = AppState.addEventListener('change', check);
+    return () => watch.remove();
+  }, [alerts, dispatch]);
+
+  if (allowed) return null;
+  return (
+    <Notice
+      message="Notifications are off."
+      detail={without}
+      actions={[{ label: 'Open settings', onPress: openSystemSettings }]}
+    />
+  );
+}

@@ -39,7 +39,7 @@ module.exports = {
       preset: 'jest-expo',
       testMatch: ['**/__tests__/*.test.tsx'],
       resolver: 'react-native-worklets/jest/resolver.js',
-      setupFiles: ['react-native-gesture-handler/jestSetup'],
+      setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/phoneDecoders.cjs'],
       transformIgnorePatterns: [
         `/node_modules/(?!(.*/node_modules/)?(@?react-native|@?expo|@react-navigation|${esModules}))`,
         '/node_modules/react-native-reanimated/plugin/',

@@ -78,6 +78,11 @@ export function MoreScreen(): ReactNode {
             leading={<Glyph icon="settings-outline" ground="sky" />}
             onPress={() => navigate('Settings')}
           />
+          <Row
+            title="About"
+            leading={<Glyph icon="information-circle-outline" ground="peach" />}
+            onPress={() => navigate('About')}
+          />
         </Group>
       </Section>
     </Screen>

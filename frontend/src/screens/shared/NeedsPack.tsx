@@ -12,11 +12,13 @@ interface Props {
   message: string;
   /** Takes the height that is left, for a child that scrolls. */
   fill?: boolean;
+  /** A second way out, beside the install. */
+  otherWay?: { label: string; onPress: () => void };
   children?: ReactNode;
 }
 
 /** Without a working pack, greys out every control inside it and offers the install. */
-export function NeedsPack({ message, fill, children }: Props): ReactNode {
+export function NeedsPack({ message, fill, otherWay, children }: Props): ReactNode {
   const navigation = useNavigation();
   const { status } = usePack();
   const arriving = useAppSelector((state) => state.download.file === 'library.db');
@@ -29,7 +31,13 @@ export function NeedsPack({ message, fill, children }: Props): ReactNode {
   return (
     <View style={[styles.stack, fill && styles.fill]}>
       {lacking && (
-        <Notice message={words} actions={[{ label, onPress: () => navigation.navigate('Pack') }]} />
+        <Notice
+          message={words}
+          actions={[
+            { label, onPress: () => navigation.navigate('Pack') },
+            ...(otherWay ? [otherWay] : []),
+          ]}
+        />
       )}
       <Unavailable value={lacking}>{children}</Unavailable>
     </View>

@@ -2,7 +2,7 @@ import { countCharacters } from '@chalkpack/schemas/text';
 import { use, useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { corner, space, touch } from '../theme/measures';
-import { useLook } from '../theme/theme';
+import { useLook, useTextZoom } from '../theme/theme';
 import { typeStyle, type TextSize } from '../theme/type';
 import { IconButton } from './Button';
 import { Icon } from './Icon';
@@ -23,6 +23,8 @@ export interface TextFieldProps extends TextInputProps {
   below?: ReactNode;
   /** Takes all the height that its parent leaves. */
   fill?: boolean;
+  /** Wraps its text, and grows with it up to this many lines. */
+  growTo?: number;
   ref?: Ref<TextInput>;
 }
 
@@ -37,11 +39,13 @@ export function TextField(props: TextFieldProps): ReactNode {
     trailing,
     below,
     fill,
+    growTo,
     ...input
   } = props;
   const { colors, textScale, dark } = useLook();
   const [focused, setFocused] = useState(false);
   const unavailable = use(Unavailable);
+  const lineHeight = typeStyle(size, useTextZoom()).lineHeight!;
   const borderColor = error ? colors.bad : focused ? colors.accent : colors.edge;
   return (
     <View style={[styles.field, fill && styles.fill, unavailable && styles.grey]}>
@@ -55,23 +59,47 @@ export function TextField(props: TextFieldProps): ReactNode {
       >
         <View style={[styles.line, fill && styles.fill]}>
           {!!leading && <View style={styles.leading}>{leading}</View>}
-          <TextInput
-            aria-label={label}
-            placeholderTextColor={colors.soft}
-            keyboardAppearance={dark ? 'dark' : 'light'}
-            textAlignVertical={input.multiline ? 'top' : 'center'}
-            {...input}
-            {...(unavailable && { readOnly: true, 'aria-disabled': true })}
-            onFocus={(event) => {
-              setFocused(true);
-              input.onFocus?.(event);
-            }}
-            onBlur={(event) => {
-              setFocused(false);
-              input.onBlur?.(event);
-            }}
-            style={[styles.input, typeStyle(size, textScale), { color: colors.text }, input.style]}
-          />
+          <View style={styles.slot}>
+            {growTo !== undefined && (
+              // An unseen copy of the text sets the height, which a browser's text area would not.
+              <Text
+                aria-hidden
+                size={size}
+                style={[
+                  styles.input,
+                  styles.copy,
+                  { maxHeight: growTo * lineHeight + 2 * space.md },
+                ]}
+              >
+                {(input.value || input.placeholder)?.slice(0, 200 * growTo)}
+                {'\u200b'}
+              </Text>
+            )}
+            <TextInput
+              multiline={growTo !== undefined}
+              aria-label={label}
+              placeholderTextColor={colors.soft}
+              keyboardAppearance={dark ? 'dark' : 'light'}
+              textAlignVertical={input.multiline || growTo ? 'top' : 'center'}
+              {...input}
+              {...(unavailable && { readOnly: true, 'aria-disabled': true })}
+              onFocus={(event) => {
+                setFocused(true);
+                input.onFocus?.(event);
+              }}
+              onBlur={(event) => {
+                setFocused(false);
+                input.onBlur?.(event);
+              }}
+              style={[
+                styles.input,
+                typeStyle(size, textScale),
+                { color: colors.text },
+                growTo !== undefined && StyleSheet.absoluteFill,
+                input.style,
+              ]}
+            />
+          </View>
           {!!trailing && <View style={styles.trailing}>{trailing}</View>}
         </View>
         {below}
@@ -126,9 +154,11 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row' },
   leading: { paddingLeft: space.md, justifyContent: 'center' },
   trailing: { paddingRight: space.xs, flexDirection: 'row', alignItems: 'center' },
+  slot: { flex: 1 },
+  copy: { opacity: 0, overflow: 'hidden' },
   input: {
-    flex: 1,
-    minWidth: 0,
+    flexGrow: 1,
+    width: '100%',
     minHeight: touch.roomy,
     paddingHorizontal: 14,
     paddingVertical: space.md,

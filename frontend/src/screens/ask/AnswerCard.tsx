@@ -1,0 +1,77 @@
+import { NOT_FROM_LIBRARY } from '@chalkpack/core/answer/answer';
+import { GENERATED_MARK } from '@chalkpack/core/cite/answerNote';
+import type { AskEntry } from '@chalkpack/schemas/records/ask';
+import { BAND_NAMES, GRADE_BANDS } from '@chalkpack/schemas/school';
+import { useState, type ReactNode } from 'react';
+import Animated, { FadeIn } from 'react-native-reanimated';
+import { Badge, NumberDot } from '../../components/Chip';
+import { Panel, Wrap } from '../../components/layout';
+import { Text } from '../../components/Text';
+import { space } from '../../theme/measures';
+
+export function AnswerCard({ entry, declined }: { entry: AskEntry; declined: boolean }): ReactNode {
+  // Shorter wording that takes over keeps the height, so the buttons stay under the thumb.
+  const [height, setHeight] = useState(0);
+  return (
+    <Panel role="region" aria-label="Answer" aria-live="polite">
+      <Marks entry={entry} declined={declined} />
+      {declined ? (
+        <>
+          <Text size="heading">{NOT_FROM_LIBRARY}</Text>
+          <Text tone="soft">
+            No lesson answers this, and a guess could be wrong. Try other words, or ask a teacher.
+          </Text>
+        </>
+      ) : (
+        <Animated.View
+          key={String(entry.generated)}
+          entering={entry.generated ? FadeIn : undefined}
+          onLayout={({ nativeEvent }) => !entry.generated && setHeight(nativeEvent.layout.height)}
+          style={{ gap: space.md, minHeight: entry.generated ? height : 0 }}
+        >
+          {entry.parts.map((part, index) => (
+            <Part key={index} entry={entry} {...part} />
+          ))}
+        </Animated.View>
+      )}
+    </Panel>
+  );
+}
+
+function Part({
+  entry,
+  text,
+  citation,
+}: AskEntry['parts'][number] & { entry: AskEntry }): ReactNode {
+  const place = entry.sources.findIndex(({ id }) => id === citation);
+  return (
+    <Text size={entry.kind === 'math' ? 'title' : 'large'}>
+      {text} {place >= 0 && <NumberDot value={place + 1} />}
+    </Text>
+  );
+}
+
+function Marks({ entry, declined }: { entry: AskEntry; declined: boolean }): ReactNode {
+  const { kind, mode, sources, gradeBand, generated } = entry;
+  const level = Math.max(...sources.map(({ grade }) => GRADE_BANDS.indexOf(grade)));
+  const written = kind === 'library' ? GRADE_BANDS[level] : undefined;
+  return (
+    <Wrap>
+      {mode === 'offline' ? (
+        <Badge label="Offline" icon="airplane-outline" tone="good" ground="mint" />
+      ) : (
+        <Badge label="Online" icon="cloud-outline" />
+      )}
+      {written && <Badge label={BAND_NAMES[written].long} />}
+      {written && level > GRADE_BANDS.indexOf(gradeBand) && (
+        <Badge label="Written for older readers" tone="caution" ground="peach" />
+      )}
+      {kind === 'math' && <Badge label="Solver" icon="calculator-outline" />}
+      {kind === 'word' && <Badge label="Dictionary" icon="book-outline" />}
+      {generated && <Badge label={GENERATED_MARK} icon="sparkles-outline" ground="lilac" />}
+      {sources.length === 0 && !declined && (
+        <Badge label={NOT_FROM_LIBRARY} tone="soft" ground="raised" />
+      )}
+    </Wrap>
+  );
+}

@@ -1,4 +1,5 @@
 import { ONLINE_CEILING_MS } from '@chalkpack/core/generate/client';
+import { setTimeout } from 'node:timers';
 import { readConfig } from './config';
 import { createServer } from './server';
 

@@ -6,7 +6,7 @@ import { withDeadline } from './abort';
 import { checkWording, type GeneratedPart } from './check';
 import { ONLINE_CEILING_MS, type AnswerService } from './client';
 import { shortfall } from './compare';
-import type { Complete } from './model';
+import { fitsContext, type Complete } from './model';
 import { buildPrompt } from './prompt';
 import { trimPassages } from './trim';
 
@@ -24,8 +24,6 @@ export interface GeneratedAnswer {
 }
 
 const LOCAL_CEILING_MS = 120_000;
-/** In characters, of which a token holds at least one in our lessons. Longer would overflow the model. */
-const LONGEST_PROMPT = 2500;
 
 /** Null when the reply is unfit to show. Rejects on a timeout, a refusal or a malformed reply. */
 export async function askService(
@@ -55,7 +53,7 @@ export async function askModel(
   const passages = sourcesOf(asked);
   const notes = trimPassages(question, passages, libraryAnswer);
   const messages = buildPrompt(question, band, notes);
-  if (notes.length === 0 || JSON.stringify(messages).length > LONGEST_PROMPT) return null;
+  if (notes.length === 0 || !fitsContext(messages)) return null;
   const reply = await withDeadline(LOCAL_CEILING_MS, stop, (signal) => complete(messages, signal));
   return reply === null ? null : accept(reply, passages, asked);
 }

@@ -6,6 +6,12 @@ export interface ChatMessage {
 /** Every engine gets the same settings, so that a model behaves alike on each. */
 export const MODEL_SETTINGS = { contextTokens: 2048, answerTokens: 220, temperature: 0 };
 
+/** A token holds at least one byte, so this is true for any model's vocabulary. */
+export function fitsContext(messages: ChatMessage[]): boolean {
+  const bytes = new TextEncoder().encode(JSON.stringify(messages)).length;
+  return bytes + MODEL_SETTINGS.answerTokens < MODEL_SETTINGS.contextTokens;
+}
+
 /** Gives the model's reply, or null when it was cut short. */
 export type Complete = (messages: ChatMessage[], signal: AbortSignal) => Promise<string | null>;
 

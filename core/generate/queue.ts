@@ -20,7 +20,7 @@ export class ModelQueue {
   private readonly engine: LocalModel;
   private readonly inTurn = pLimit(1);
   private readonly jobs = new Set<AbortController>();
-  private loaded: { path: string; model: LoadedModel } | null = null;
+  private loaded: { path: string; model: LoadedModel; hasReplied?: boolean } | null = null;
 
   constructor(engine: LocalModel) {
     this.engine = engine;
@@ -45,15 +45,15 @@ export class ModelQueue {
 
   private async run({ path, messages, watcher }: Job, signal: AbortSignal): Promise<string | null> {
     if (signal.aborted) return null;
-    const isStart = this.loaded?.path !== path;
-    if (isStart) {
-      await this.unload();
-      await watcher.starting();
-    }
+    if (this.loaded?.path !== path) await this.unload();
+    const isStart = !this.loaded?.hasReplied;
+    if (isStart) await watcher.starting();
     let failed = false;
     try {
       this.loaded ??= { path, model: await this.engine.load(path) };
-      return signal.aborted ? null : await this.loaded.model.complete(messages, signal);
+      const reply = signal.aborted ? null : await this.loaded.model.complete(messages, signal);
+      this.loaded.hasReplied ||= reply !== null;
+      return reply;
     } catch (error) {
       if (signal.aborted && this.loaded) return null;
       failed = true;

@@ -30,7 +30,7 @@ export function AnswerSettings(): ReactNode {
       <Group>
         <SwitchRow
           title="Online answers"
-          detail="Sends your question, your grade, the library passages and a random ID to the Chalkpack server. Never your notes or your name."
+          detail="Sends your question, your grade, the library passages and a random ID to the Chalkpack server. Your notes are never sent."
           value={useSetting('onlineAnswers')}
           onChange={(onlineAnswers) => dispatch(changeSettings({ onlineAnswers }))}
         />

@@ -22,7 +22,7 @@ export interface TextRecognizer {
 export const NO_TEXT_FOUND = 'No text found — try better light';
 
 /** In letters. A wider gap is between columns or cells. */
-const WIDEST_SPACE = 3;
+const WIDEST_SPACE = 2.5;
 
 /** The text in a picture; empty when there is none. */
 export async function readPicture(recognizer: TextRecognizer, uri: string): Promise<string> {
@@ -72,7 +72,7 @@ function withMathSigns(text: string): string {
     sum
       .replace(/^(\d+\))(?=\S)/, '$1 ')
       .replace(/(?<=[\d)])x(?=\d[^a-z]*=$)/gi, '×')
-      .replace(/(?<=[\d)²³]|\b[a-z]) ?[-–—] ?(?=[\d(]|[a-z]\b)/g, ' − ')
+      .replace(/(?<=[\d)²³]|(?:\b|\d)[a-z]) ?[-–—] ?(?=[\d(]|[a-z]\b)/g, ' − ')
       .replace(/(?<=[\w)²³]) ?([+×÷=]) ?/g, ' $1 ')
       .trimEnd(),
   );

@@ -1,6 +1,6 @@
 /** "1.", "2)", "(3)", "Q4" or "Question 5:", but not the start of 1.5 or 12:30. */
 const NUMBER =
-  /^(?:(\d{1,3}) ?(?:\)|\.(?!\d))|\((\d{1,3})\)(?=\s|$)|(?:Q\.?|Question|Problem|#) ?(\d{1,3})\b(?!\.\d)[.):]?)\s*/;
+  /^(?:(\d{1,3}) ?(?:\)|\.(?!\d))|\((\d{1,3})\)(?=\s|$)(?!\s+[-−+×÷=]\s)|(?:Q\.?|Question|Problem|#) ?(\d{1,3})\b(?!\.\d)[.):]?)\s*/;
 const OPTION = /^(?:\(?[a-h]\)|[a-h]\.)(?:\s|$)/i;
 const BULLET = /^[•◦▪●■*–-](?:\s|$)/;
 const ANSWER_BLANK = /(?<=[=?])[\s_]+$/;
@@ -21,18 +21,36 @@ export function startsListItem(line: string): boolean {
   return [NUMBER, OPTION, BULLET].some((marker) => marker.test(line));
 }
 
+/** `start` and `end` are where its text lies in the worksheet's. */
+export type FoundQuestion = Question & { start: number; end: number };
+
 /** A worksheet's numbered questions, each with its choices. */
-export function findQuestions(text: string): Question[] {
-  const questions: Question[] = [];
-  let open: Question | null = null;
-  for (const raw of text.split('\n')) {
+export function findQuestions(text: string): FoundQuestion[] {
+  const questions: FoundQuestion[] = [];
+  let open: FoundQuestion | null = null;
+  for (const { 0: raw, index } of text.matchAll(/^.*$/gm)) {
     const line = raw.trim().replace(ANSWER_BLANK, '');
+    const end = index + raw.indexOf(line) + line.length;
     const started = asQuestion(line);
-    if (started) questions.push((open = started));
-    else if (open && continues(open.text, line)) open.text = `${open.text}\n${line}`.trim();
-    else open = null;
+    if (started) {
+      open = { ...started, start: end - started.text.length, end };
+      questions.push(open);
+    } else if (open && continues(open.text, line)) {
+      open.text = `${open.text}\n${line}`.trim();
+      open.end = end;
+    } else {
+      open = null;
+    }
   }
   return questions.filter((question) => /[\p{L}\p{N}]/u.test(question.text));
+}
+
+export function withCorrection(
+  text: string,
+  { start, end }: FoundQuestion,
+  corrected: string,
+): string {
+  return text.slice(0, start).replace(/\S$/, '$& ') + corrected.trim() + text.slice(end);
 }
 
 /** After a finished sentence, a line that is no choice and asks nothing is the next heading. */

@@ -1,4 +1,4 @@
-import { bottomOf, centreOf, extended, middleOf, rightOf, type TextBox } from './boxes';
+import { bottomOf, centreOf, extended, middleOf, rightOf, runsOf, type TextBox } from './boxes';
 import { pageText } from './paragraphs';
 
 const PLAIN = '0123456789+-−';
@@ -14,13 +14,23 @@ const SYMBOL_BULLET = /[\uF0A7\uF0B7]/g;
  */
 export function layerText(pieces: readonly TextBox[]): string {
   const lines: TextBox[] = [];
-  for (const piece of withFractions(pieces.filter(({ text }) => text.trim() !== ''))) {
+  for (const piece of withFractions(levelRuns(pieces.filter(({ text }) => text.trim() !== '')))) {
     const line = lines.at(-1);
-    if (line && follows(line, piece))
-      lines[lines.length - 1] = extended(line, piece, textAfter(line, piece));
+    if (line && follows(line, piece)) lines[lines.length - 1] = continued(line, piece);
     else lines.push({ ...piece, text: piece.text.replace(SYMBOL_BULLET, '•').trimStart() });
   }
   return pageText(lines);
+}
+
+/** A change of font starts a new piece, even inside a power or a numerator. */
+function levelRuns(pieces: readonly TextBox[]): TextBox[] {
+  const isLevel = (before: TextBox, piece: TextBox): boolean =>
+    follows(before, piece) && Math.abs(bottomOf(piece) - bottomOf(before)) < 0.05 * before.height;
+  return runsOf(pieces, isLevel).map((run) => run.reduce(continued));
+}
+
+function continued(line: TextBox, piece: TextBox): TextBox {
+  return extended(line, piece, textAfter(line, piece));
 }
 
 function follows(line: TextBox, piece: TextBox): boolean {

@@ -45,7 +45,7 @@ export function WebCamera({ ref, onCode, onReady, onError }: CameraProps): React
       muted
       playsInline
       onPlaying={onReady}
-      style={{ position: 'absolute', width: '100%', height: '100%', objectFit: 'cover' }}
+      style={{ position: 'absolute', inset: 0, width: '100%', height: '100%', objectFit: 'cover' }}
     />
   );
 }

@@ -1,4 +1,4 @@
-import type { IncomingFile } from '@chalkpack/core/scan/intake';
+import { admit, type IncomingFile } from '@chalkpack/core/scan/intake';
 import type { ScanDraft } from '@chalkpack/schemas/records/scan';
 import type { NoteDraft } from './notes';
 import { commit, put, remove } from './records';
@@ -30,7 +30,6 @@ export function startDraft(
   source: ScanDraft['source'],
 ): Thunk<Promise<string>> {
   return async (dispatch, _getState, { services }) => {
-    const { admit } = await import('@chalkpack/core/scan/intake');
     const { kind, extension, bytes } = await admit(file);
     const id = services.newId();
     const draft: ScanDraft = {

@@ -1,3 +1,4 @@
+import { readTextFile } from '@chalkpack/core/scan/intake';
 import { readPdf, type PageProgress } from '@chalkpack/core/scan/pdf';
 import { readPicture } from '@chalkpack/core/scan/picture';
 import { splitText } from '@chalkpack/core/text/cut';
@@ -25,7 +26,6 @@ export function readDraft(draft: ScanDraft, watcher: Watcher): Thunk<Promise<voi
 async function textOf(draft: ScanDraft, services: Services, watcher: Watcher): Promise<string> {
   const { files, textRecognizer, openPdf } = services;
   const path = draftPath(draft);
-  const { readTextFile } = await import('@chalkpack/core/scan/intake');
   if (draft.kind === 'text') return readTextFile(await files.read(path));
   if (draft.kind === 'image') return readPicture(textRecognizer, await files.uri(path));
 

@@ -6,17 +6,16 @@ import {
   type CardDetails,
 } from '@chalkpack/schemas/records/sharing';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useEffect, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { Button } from '../../components/Button';
-import { DeleteDialog } from '../../components/Dialog';
 import { FormField } from '../../components/FormField';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { showToast } from '../../components/toast';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { saveMyCard, selectMyCard } from '../../state/cards';
+import { useLeaveGuard } from '../teacher/classes/useLeaveGuard';
 import { CardFace } from './CardFace';
 import { ColourField, GradeField, SubjectFields } from './cardFields';
 
@@ -24,24 +23,17 @@ const BLANK = { nickname: '', subjects: [], favourite: '', about: '', colour: CA
 
 export function CardEditorScreen(): ReactNode {
   const dispatch = useAppDispatch();
-  const navigation = useNavigation();
   const { control, handleSubmit, formState } = useForm<CardDetails>({
     resolver: zodResolver(cardDetails),
     defaultValues: useAppSelector(selectMyCard) ?? BLANK,
   });
   const preview = useWatch({ control, compute: (values: CardDetails) => values });
-  const [step, setStep] = useState<'editing' | 'discarding' | 'leaving'>('editing');
-
-  const changed = Object.keys(formState.dirtyFields).length > 0;
-  usePreventRemove(changed && step !== 'leaving', () => setStep('discarding'));
-  useEffect(() => {
-    if (step === 'leaving') navigation.goBack();
-  }, [step, navigation]);
+  const guard = useLeaveGuard(Object.keys(formState.dirtyFields).length > 0);
 
   const save = handleSubmit(
     (details) => {
       dispatch(saveMyCard(details));
-      setStep('leaving');
+      guard.leave();
     },
     // These two cannot take the focus, and may be scrolled out of sight.
     ({ grade, subjects }) => {
@@ -74,15 +66,7 @@ export function CardEditorScreen(): ReactNode {
       </Text>
       <GradeField control={control} />
       <SubjectFields control={control} />
-      {step === 'discarding' && (
-        <DeleteDialog
-          title="Leave without saving?"
-          message="Your changes to the card will be lost."
-          label="Leave"
-          onClose={() => setStep('editing')}
-          onDelete={() => setStep('leaving')}
-        />
-      )}
+      {guard.question}
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import { findQuestions, textToSend } from '@chalkpack/core/scan/questions';
+import { findQuestions, textToSend, withCorrection } from '@chalkpack/core/scan/questions';
 import type { ScanDraft } from '@chalkpack/schemas/records/scan';
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -34,6 +34,8 @@ export function DraftEditor({
   );
 
   if (view === 'none') return <NoTextFound draft={draft} onType={() => setView('text')} />;
+
+  const edit = (edited: string): void => dispatch(editPart(draft.id, part, edited));
 
   function sendText(to: Destination): void {
     send(to, textToSend(text));
@@ -92,6 +94,7 @@ export function DraftEditor({
           questions={questions}
           destinations={sendTo ? [sendTo] : DESTINATION_NAMES}
           onSend={send}
+          onCorrect={(question, corrected) => edit(withCorrection(text, question, corrected))}
         />
       ) : (
         <TextField
@@ -100,7 +103,7 @@ export function DraftEditor({
           label="Text"
           autoFocus={text === ''}
           value={text}
-          onChangeText={(edited) => dispatch(editPart(draft.id, part, edited))}
+          onChangeText={edit}
           style={styles.text}
         />
       )}

@@ -13,10 +13,18 @@ import type { Destination } from './destinations';
 
 const nameOf = (draft: ScanDraft): string => headline(draftTitle(draft), 40);
 
-export function DraftList({ sendTo }: { sendTo?: Destination }): ReactNode {
+interface Props {
+  sendTo?: Destination;
+  /** A new draft is about to open, and its row would only make the page jump. */
+  adding: boolean;
+}
+
+export function DraftList({ sendTo, adding }: Props): ReactNode {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
-  const drafts = useRecords('scanDrafts');
+  const drafts = useRecords('scanDrafts').filter(
+    ({ extractedText }) => !adding || extractedText !== null,
+  );
   const [doomed, setDoomed] = useState<ScanDraft | null>(null);
   if (drafts.length === 0) return null;
   return (

@@ -1,4 +1,4 @@
-import type { Question } from '@chalkpack/core/scan/questions';
+import type { FoundQuestion } from '@chalkpack/core/scan/questions';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
@@ -10,63 +10,79 @@ import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
 import { DESTINATIONS, type Destination, type Send } from './destinations';
 
-interface Props {
-  questions: readonly Question[];
+interface Actions {
   destinations: readonly Destination[];
   onSend: Send;
+  onCorrect: (question: FoundQuestion, corrected: string) => void;
 }
 
 const BATCH = 50;
 
-export function QuestionList({ questions, destinations, onSend }: Props): ReactNode {
+export function QuestionList({
+  questions,
+  ...actions
+}: Actions & { questions: readonly FoundQuestion[] }): ReactNode {
   const [shown, setShown] = useState(BATCH);
-  const [picked, setPicked] = useState<number | null>(null);
-  const [fixes, setFixes] = useState<Record<number, string>>({});
-  const textAt = (index: number): string => fixes[index] ?? questions[index]?.text ?? '';
+  const [picked, setPicked] = useState<FoundQuestion | null>(null);
   return (
     <>
       <Group>
-        {questions.slice(0, shown).map(({ number }, index) => (
+        {questions.slice(0, shown).map((question, index) => (
           <Row
             key={index}
-            title={textAt(index)}
-            aria-label={`Question ${number}: ${textAt(index)}`}
-            leading={<NumberDot value={number} />}
-            onPress={() => setPicked(index)}
+            title={question.text}
+            aria-label={`Question ${question.number}: ${question.text}`}
+            leading={<NumberDot value={question.number} />}
+            onPress={() => setPicked(question)}
           />
         ))}
       </Group>
       {shown < questions.length && (
         <Button kind="plain" label="Show more" onPress={() => setShown(shown + BATCH)} />
       )}
-      {picked !== null && (
-        <Dialog title={`Question ${questions[picked]?.number}`} onClose={() => setPicked(null)}>
-          <Text tone="soft">Check each number and sign against the page.</Text>
-          <TextField
-            multiline
-            hideLabel
-            label="Question text"
-            value={textAt(picked)}
-            onChangeText={(text) => setFixes({ ...fixes, [picked]: text })}
-            style={styles.text}
-          />
-          <Wrap>
-            {destinations.map((to) => (
-              <Button
-                key={to}
-                grow
-                label={DESTINATIONS[to].label}
-                disabled={textAt(picked).trim() === ''}
-                onPress={() => {
-                  setPicked(null);
-                  onSend(to, textAt(picked));
-                }}
-              />
-            ))}
-          </Wrap>
-        </Dialog>
-      )}
+      {picked && <QuestionDialog {...actions} question={picked} onClose={() => setPicked(null)} />}
     </>
+  );
+}
+
+function QuestionDialog(
+  props: Actions & { question: FoundQuestion; onClose: () => void },
+): ReactNode {
+  const { question, destinations, onSend, onCorrect, onClose } = props;
+  const [text, setText] = useState(question.text);
+  const isEmpty = text.trim() === '';
+
+  function close(): void {
+    if (!isEmpty && text !== question.text) onCorrect(question, text);
+    onClose();
+  }
+
+  return (
+    <Dialog title={`Question ${question.number}`} closeLabel="Close" onClose={close}>
+      <Text tone="soft">Check each number and sign against the page.</Text>
+      <TextField
+        multiline
+        hideLabel
+        label="Question text"
+        value={text}
+        onChangeText={setText}
+        style={styles.text}
+      />
+      <Wrap>
+        {destinations.map((to) => (
+          <Button
+            key={to}
+            grow
+            label={DESTINATIONS[to].label}
+            disabled={isEmpty}
+            onPress={() => {
+              close();
+              onSend(to, text);
+            }}
+          />
+        ))}
+      </Wrap>
+    </Dialog>
   );
 }
 

@@ -1,10 +1,10 @@
+import { NOT_A_STUDY_CODE } from '@chalkpack/core/share/code';
 import { useIsFocused, type StaticScreenProps } from '@react-navigation/native';
 import { useEffect, useState, type ReactNode } from 'react';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { Segments } from '../../components/Segments';
 import { usePermission } from '../../hooks/usePermission';
-import { NOT_A_STUDY_CODE } from '@chalkpack/core/share/code';
 import { ScannedCard } from '../cards/ScannedCard';
 import { ScannedNote } from '../share/ScannedNote';
 import { useCodeReader } from '../share/useCodeReader';
@@ -60,7 +60,7 @@ export function ScanScreen({ route: { params } }: Props): ReactNode {
       {mode === 'text' && (
         <>
           <ImportRows onPick={(file) => intake.take(file, 'import')} />
-          <DraftList sendTo={sendTo} />
+          <DraftList sendTo={sendTo} adding={intake.busy} />
         </>
       )}
       {intake.refusal}

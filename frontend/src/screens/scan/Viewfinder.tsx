@@ -48,11 +48,7 @@ function Lens({ onPhoto, ...events }: LensProps & { onError: () => void }): Reac
       <Badge
         ground="raised"
         tone="text"
-        label={
-          events.onCode
-            ? 'Point at a note’s or a card’s code'
-            : 'Fit the printed text in the picture'
-        }
+        label={events.onCode ? 'Point at a QR code' : 'Point at printed text'}
       />
       {events.onCode ? (
         <View style={styles.middle}>
@@ -92,11 +88,11 @@ const styles = StyleSheet.create({
   },
   middle: { flexGrow: 1, justifyContent: 'center', paddingBottom: space.xl },
   target: {
-    width: 200,
-    height: 200,
-    borderWidth: 3,
+    width: 240,
+    height: 240,
+    borderWidth: 4,
     borderRadius: corner.xl,
-    borderColor: darkPalette.onFill,
+    borderColor: darkPalette.accent,
   },
   shutter: { width: 68, height: 68, borderWidth: 4, borderColor: darkPalette.onFill },
   torch: { position: 'absolute', right: space.md, bottom: space.md },

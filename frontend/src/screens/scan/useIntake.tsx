@@ -12,6 +12,7 @@ import type { Destination } from './destinations';
 interface Intake {
   /** Opens a photo or a file for review. Null is a picker that the user backed out of. */
   take: (file: IncomingFile | null, source: ScanDraft['source']) => Promise<void>;
+  busy: boolean;
   /** The dialog that says why a file was turned away. */
   refusal: ReactNode;
 }
@@ -20,14 +21,18 @@ export function useIntake(sendTo: Destination | undefined): Intake {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const [problem, setProblem] = useState<string | null>(null);
+  const [busy, setBusy] = useState(false);
   return {
+    busy,
     async take(file, source) {
       if (!file) return;
+      setBusy(true);
       try {
         navigation.navigate('ScanReview', { id: await dispatch(startDraft(file, source)), sendTo });
       } catch (error) {
         setProblem(explain(error));
       }
+      setBusy(false);
     },
     refusal: problem !== null && (
       <Dialog title="Could not add that" closeLabel="OK" onClose={() => setProblem(null)}>

@@ -6,7 +6,7 @@ import { useServices } from '../../hooks/useServices';
 import { corner } from '../../theme/measures';
 import { lightPalette } from '../../theme/palettes';
 
-/** The white margin that a scanner needs: four modules of our sparsest code. */
+/** A scanner needs a white margin of four modules, and a long code has smaller ones. */
 const CODE_SHARE = { short: 0.84, long: 0.93 };
 const LONG_CODE = 800;
 

@@ -1,11 +1,11 @@
-import { ANGLE_MODES } from '@chalkpack/core/math/angle';
 import { calculate } from '@chalkpack/core/math/calculator/calculate';
 import { UNDEFINED } from '@chalkpack/core/math/errors';
 import { Refusal } from '@chalkpack/core/refusal';
+import { angleMode } from '@chalkpack/schemas/records/math';
 import { z } from 'zod';
 import { answerLines, type Command } from './command';
 
-const request = z.object({ expression: z.string(), angle: z.enum(ANGLE_MODES).default('DEG') });
+const request = z.object({ expression: z.string(), angle: angleMode.default('DEG') });
 
 export const run: Command = () =>
   answerLines(request, ({ expression, angle }) => {

@@ -9,17 +9,23 @@ export interface Entry {
 
 /** A function with its bracket, or Ans, goes in with one key and so comes out with one. */
 const LAST_KEY =
-  /(?:(?:(?:sin|cos|tan)h?(?:⁻¹)?|log|ln|abs|√|∛)\(|Ans| n[CP]r |[\ud800-\udbff]?[^])$/;
-const FOLLOWS_A_VALUE = /^(?:[+−×÷^²³⁻!%]| n[CP]r)/;
+  /(?:(?:a?(?:sin|cos|tan)h?(?:⁻¹)?|log|ln|abs|√|∛)\(|Ans| (?:n[CP]r|mod) |[\ud800-\udbff]?[^])$/;
+const FOLLOWS_A_VALUE = /^[+−×÷^²³⁻!%° ]/;
 
 export function entryOf(text: string, cursor = text.length): Entry {
   return { text, selection: { start: cursor, end: cursor } };
 }
 
+/** The keys 2, e, + and 3 would otherwise spell two thousand, and 2 then 10ˣ a power of 210. */
+function needsTimes(before: string, key: string): boolean {
+  return /^(?:e|10\^)/.test(key) && /[\d.]$/.test(before);
+}
+
 export function insert({ text, selection }: Entry, key: string): Entry {
   const before = text.slice(0, selection.start);
-  // The keys 2, e, + and 3 would otherwise spell two thousand, and 2 then 10ˣ a power of 210.
-  const typed = /^(?:e|10\^)/.test(key) && /[\d.]$/.test(before) ? `×${key}` : key;
+  // x² pressed twice would spell the power 22.
+  if (/[²³¹]$/.test(before) && /^[²³⁻]/.test(key)) return { text, selection };
+  const typed = needsTimes(before, key) ? `×${key}` : key;
   return entryOf(before + typed + text.slice(selection.end), before.length + typed.length);
 }
 

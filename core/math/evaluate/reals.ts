@@ -1,4 +1,4 @@
-import Decimal from 'decimal.js';
+import type Decimal from 'decimal.js';
 import Fraction from 'fraction.js';
 
 import { noValue, outOfRange } from '../errors';
@@ -42,7 +42,7 @@ export function absolute(real: Real): Real {
 }
 
 /** log₁₀ of the size, also for numbers far outside the range of a double. */
-export function magnitude(value: Decimal): number {
+function magnitude(value: Decimal): number {
   if (value.isZero()) return -Infinity;
   const [first = 1, second = 0] = value.d;
   return value.e + Math.log10(first + second / 1e7) - (String(first).length - 1);

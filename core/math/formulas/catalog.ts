@@ -1,11 +1,11 @@
 import { once } from '../once';
-import { ALGEBRA } from './catalog/algebra';
-import { CHEMISTRY } from './catalog/chemistry';
-import { ENERGY } from './catalog/energy';
-import { MECHANICS } from './catalog/mechanics';
-import { MONEY } from './catalog/money';
-import { SHAPES } from './catalog/shapes';
-import { SOLIDS } from './catalog/solids';
+import { ALGEBRA } from './topics/algebra';
+import { CHEMISTRY } from './topics/chemistry';
+import { ENERGY } from './topics/energy';
+import { MECHANICS } from './topics/mechanics';
+import { MONEY } from './topics/money';
+import { SHAPES } from './topics/shapes';
+import { SOLIDS } from './topics/solids';
 import { FORMULA_TOPICS, type Formula, type FormulaEntry, type FormulaTopic } from './formula';
 
 const ENTRIES: Record<FormulaTopic, readonly FormulaEntry[]> = {

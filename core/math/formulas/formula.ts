@@ -1,4 +1,5 @@
 import { parseExpression } from '../parse/parse';
+import type { Line } from '../print/typeset';
 import type { Equation } from '../tree';
 import type { DomainName } from './domains';
 
@@ -34,4 +35,9 @@ export function equationOf({ expression, variables }: Formula): Equation {
   const symbols = variables.map(({ symbol }) => symbol);
   const [left = '', right = ''] = expression.split('=');
   return { left: parseExpression(left, symbols), right: parseExpression(right, symbols) };
+}
+
+export function formulaLine(formula: Formula): Line {
+  const { left, right } = equationOf(formula);
+  return [left, ' = ', right];
 }

@@ -6,6 +6,10 @@ import { replacePart, substitute } from '../walk';
 
 export type Known = ReadonlyMap<string, Expr>;
 
+function signOf(expr: Expr, known: Known): number | null {
+  return unlessUndefined(() => evaluateSign(substitute(expr, known), 'DEG'));
+}
+
 /** Every angle in the catalog is within a half turn, where only the sine takes a value twice. */
 function invertAngle(
   left: Expr,
@@ -24,11 +28,9 @@ function invertAngle(
  * branch that the known values allow. Its left side is `name` alone, unless that comes twice.
  */
 export function isolate({ left, right }: Equation, name: string, known: Known): Equation[] {
-  const signOf = (expr: Expr): number | null =>
-    unlessUndefined(() => evaluateSign(substitute(expr, known), 'DEG'));
-  if (signOf(right) === null) return [];
+  if (signOf(right, known) === null) return [];
   const inverse =
-    invertAngle(left, right) ?? invert(left, right, name, (expr) => signOf(expr) === -1);
+    invertAngle(left, right) ?? invert(left, right, name, (expr) => signOf(expr, known) === -1);
   if (!inverse) return [{ left, right }];
 
   return inverse.values
@@ -45,4 +47,8 @@ export function holds({ left, right }: Equation, known: Known): boolean {
       compareValues(substitute(left, known), substitute(right, known), 'DEG'),
     ) === 0
   );
+}
+
+export function isDefined({ left, right }: Equation, known: Known): boolean {
+  return signOf(left, known) !== null && signOf(right, known) !== null;
 }

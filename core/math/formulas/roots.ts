@@ -4,14 +4,16 @@ import { asMathError } from '../errors';
 import { evaluate } from '../evaluate/evaluate';
 import { compile } from '../graph/compile';
 import { digitsExpr } from '../literal';
+import { roundForHomework, type Rounded } from '../print/digits';
 import { binary, type Equation, type Expr } from '../tree';
 import { countVariable, substitute } from '../walk';
-import { holds, isolate, type Known } from './isolate';
+import { holds, isDefined, isolate, type Known } from './isolate';
 import { findAllRoots } from './newton';
 import { tidy } from './tidy';
 
 export interface FormulaRoot {
   readonly digits: string;
+  readonly rounded: Rounded;
   /** The formula with the blank value alone on one side. Null where Newton's method found it. */
   readonly rearranged: Expr | null;
 }
@@ -31,10 +33,14 @@ function byNewton({ left, right }: Equation, name: string, known: Known): Formul
       return asMathError(error).kind === 'undefined' ? NaN : quick(x);
     }
   };
-  return findAllRoots({ quick, exact }).map((root) => ({
-    digits: new Decimal(root).toSignificantDigits(NEWTON_DIGITS).toString(),
-    rearranged: null,
-  }));
+  return findAllRoots({ quick, exact }).map((root) => {
+    const digits = new Decimal(root).toSignificantDigits(NEWTON_DIGITS).toString();
+    return {
+      digits,
+      rounded: roundForHomework(digits, exact(Number(digits)) === 0),
+      rearranged: null,
+    };
+  });
 }
 
 /** Every real value of `name` that fits, in ascending order, or 'many' if the known values leave it open. */
@@ -49,7 +55,10 @@ export function rootsOf(equation: Equation, name: string, known: Known): Formula
   const roots = isolate(facing, name, known).flatMap((branch) => {
     if (branch.left.type !== 'variable') return byNewton(branch, name, known);
     const value = substitute(branch.right, known);
-    return fits(value) ? [{ digits: evaluate(value, 'DEG'), rearranged: tidy(branch.right) }] : [];
+    // Undoing a division can give a value that makes the formula's own denominator zero.
+    if (!isDefined(equation, new Map([...known, [name, value]]))) return [];
+    const digits = evaluate(value, 'DEG');
+    return [{ digits, rounded: roundForHomework(digits), rearranged: tidy(branch.right) }];
   });
   return roots
     .filter((root, index) => roots.findIndex(({ digits }) => digits === root.digits) === index)

@@ -1,13 +1,12 @@
 import { calculate } from '../calculator/calculate';
 import { asMathError, NO_REAL_SOLUTION } from '../errors';
-import { roundForHomework } from '../print/digits';
 import type { Expr } from '../tree';
 import { domainRule, isInDomain } from './domains';
 import { equationOf, type Formula, type FormulaVariable } from './formula';
 import type { Known } from './isolate';
 import { rootsOf, type FormulaRoot } from './roots';
 
-export const LEAVE_ONE_BLANK = 'Leave one value blank.';
+const LEAVE_ONE_BLANK = 'Leave one value blank.';
 
 export type FormulaResult =
   | {
@@ -46,7 +45,7 @@ function solveFor(formula: Formula, variable: FormulaVariable, known: Known): Fo
       NO_REAL_SOLUTION,
       `No value of ${symbol} fits these numbers. Check them and try again.`,
     );
-  const outside = all.map(({ digits }) => roundForHomework(digits).text).join(' or ');
+  const outside = all.map(({ rounded }) => rounded.text).join(' or ');
   return unsolved(NO_REAL_SOLUTION, `The formula gives ${outside}. ${domainRule(label, domain)}`);
 }
 

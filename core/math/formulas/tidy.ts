@@ -1,18 +1,23 @@
 import { wholeOf } from '../literal';
-import { binary, isBinary, isUnary, number, sideBySide, type Expr } from '../tree';
+import { binary, isBinary, isUnary, number, sideBySide, unary, type Expr } from '../tree';
 import { mapChildren } from '../walk';
 
 interface Factors {
   readonly top: readonly Expr[];
   readonly bottom: readonly Expr[];
+  readonly sign: number;
 }
 
 function factorsOf(expr: Expr): Factors {
+  if (isUnary(expr, 'negate') && !isBinary(expr.operand, '-')) {
+    const factors = factorsOf(expr.operand);
+    return { ...factors, sign: -factors.sign };
+  }
   if (!isBinary(expr, '*', '/'))
-    return { top: wholeOf(expr) === 1n ? [] : [tidy(expr)], bottom: [] };
+    return { top: wholeOf(expr) === 1n ? [] : [tidy(expr)], bottom: [], sign: 1 };
   const [a, b] = [factorsOf(expr.left), factorsOf(expr.right)];
   const [top, bottom] = expr.op === '*' ? [b.top, b.bottom] : [b.bottom, b.top];
-  return { top: [...a.top, ...top], bottom: [...a.bottom, ...bottom] };
+  return { top: [...a.top, ...top], bottom: [...a.bottom, ...bottom], sign: a.sign * b.sign };
 }
 
 /** Numbers, then π, then letters, then brackets. */
@@ -25,6 +30,7 @@ function placeOf(factor: Expr): number {
 
 /** Side by side, `m ΔT` and `6 × 10²³ n` would run together. */
 function needsSign(factor: Expr): boolean {
+  if (isBinary(factor, '*')) return !factor.implied;
   if (factor.type === 'variable') return /^.[A-Za-z]/.test(factor.name);
   return factor.type === 'number'
     ? factor.text.includes('e')
@@ -40,6 +46,16 @@ function productOf(factors: readonly Expr[]): Expr {
   );
 }
 
+function quotientOf({ top, bottom, sign }: Factors): Expr {
+  const above = productOf(top);
+  const over = (expr: Expr): Expr =>
+    bottom.length > 0 ? binary('/', expr, productOf(bottom)) : expr;
+  if (sign > 0) return over(above);
+  return isBinary(above, '-')
+    ? over(binary('-', above.right, above.left))
+    : unary('negate', over(above));
+}
+
 /** Undoing one operation at a time gives `V × 3 / h / π`. A textbook prints `3V/(πh)`. */
 export function tidy(expr: Expr): Expr {
   if (isUnary(expr, 'negate') && isBinary(expr.operand, '-')) {
@@ -47,9 +63,7 @@ export function tidy(expr: Expr): Expr {
   }
   if (isBinary(expr, '-') && isUnary(expr.right, 'negate'))
     return tidy(binary('+', expr.left, expr.right.operand));
-  if (isBinary(expr, '*', '/')) {
-    const { top, bottom } = factorsOf(expr);
-    return bottom.length > 0 ? binary('/', productOf(top), productOf(bottom)) : productOf(top);
-  }
+  if (isBinary(expr, '-') && wholeOf(expr.left) === 0n) return unary('negate', tidy(expr.right));
+  if (isBinary(expr, '*', '/')) return quotientOf(factorsOf(expr));
   return mapChildren(expr.type === 'binary' ? binary(expr.op, expr.left, expr.right) : expr, tidy);
 }

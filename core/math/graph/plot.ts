@@ -1,11 +1,11 @@
 import type { AngleMode } from '../angle';
 import { refused, toRefused, type Refused } from '../errors';
 import { parseExpression } from '../parse/parse';
-import { binary, isBinary, isUnary, unary, type Expr } from '../tree';
-import { hasVariable, partsOf } from '../walk';
+import { binary, isBinary, isUnary, TRIG_FUNCTIONS, unary, type Expr } from '../tree';
+import { hasVariable, partsOf, somePart } from '../walk';
 import { compile, RADIANS, type Curve } from './compile';
+import { HOME_VIEW, WAVE_VIEW, type Viewport } from './viewport';
 
-export const MAX_GRAPHS = 4;
 export const GRAPH_VARIABLE = 'x';
 
 /** An expression made ready to draw. Its breaks come from the tree, never from how steep it looks. */
@@ -75,4 +75,12 @@ export function readPlot(text: string, mode: AngleMode): Plot | Refused {
   } catch (error) {
     return toRefused(error);
   }
+}
+
+/** Where the graph opens, and where Reset goes. */
+export function homeViewOf(plots: readonly (Plot | null)[]): Viewport {
+  const isWave = (part: Expr): boolean => isUnary(part, ...TRIG_FUNCTIONS) && hasVariable(part);
+  return plots.some((plot) => plot && plot.mode !== 'RAD' && somePart(plot.expr, isWave))
+    ? WAVE_VIEW
+    : HOME_VIEW;
 }

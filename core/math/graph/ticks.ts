@@ -18,6 +18,10 @@ export function multipleOf(step: number, count: number): number {
   return Number((step * count).toPrecision(15));
 }
 
+export function labelOf(value: number): string {
+  return roundToDigits(String(value), 15).text;
+}
+
 /** Round numbers along one axis, at least `gap` pixels apart. */
 export function ticksOf(view: Viewport, size: Size, axis: 'x' | 'y', gap: number): Tick[] {
   const step = roundStep((view.span[axis] * gap) / size.width);
@@ -28,7 +32,21 @@ export function ticksOf(view: Viewport, size: Size, axis: 'x' | 'y', gap: number
     return {
       value,
       pixel: toPixel(view, size, { x: value, y: value })[axis],
-      label: roundToDigits(String(value), 15).text,
+      label: labelOf(value),
     };
   });
+}
+
+/** What is in view, for a screen reader. */
+export function describeView(view: Viewport, size: Size): string {
+  const low = fromPixel(view, size, { x: 0, y: size.height });
+  const high = fromPixel(view, size, { x: size.width, y: 0 });
+  const range = (axis: 'x' | 'y'): string => {
+    const step = roundStep(view.span[axis] / 200);
+    const [from, to] = [low, high].map((corner) =>
+      labelOf(multipleOf(step, Math.round(corner[axis] / step))),
+    );
+    return `${axis} from ${from} to ${to}`;
+  };
+  return `Graph, ${range('x')}, ${range('y')}`;
 }

@@ -1,11 +1,11 @@
 import { asMathError, UNDEFINED } from '../errors';
 import { evaluate } from '../evaluate/evaluate';
 import { digitsExpr } from '../literal';
-import { roundForHomework, roundToDigits } from '../print/digits';
+import { roundForHomework } from '../print/digits';
 import { substitute } from '../walk';
 import { GRAPH_VARIABLE, type Plot } from './plot';
 import { sample } from './sample';
-import { multipleOf, roundStep } from './ticks';
+import { labelOf, multipleOf, roundStep } from './ticks';
 import { fromPixel, type Point, type Size, type Viewport } from './viewport';
 
 /** A place on one of the curves. */
@@ -60,6 +60,6 @@ export function readOff(plot: Plot, x: number): { y: number | null; label: strin
   const height = digits === null ? UNDEFINED : roundForHomework(digits).text;
   return {
     y: digits === null ? null : Number(digits),
-    label: `(${roundToDigits(String(x), 15).text}, ${height})`,
+    label: `(${labelOf(x)}, ${height})`,
   };
 }

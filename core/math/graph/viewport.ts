@@ -22,7 +22,7 @@ export const WAVE_VIEW: Viewport = { center: { x: 0, y: 0 }, span: { x: 880, y: 
 const SPANS = { least: 1e-4, most: 1e6 };
 const FURTHEST = 1e7;
 
-function clamp(value: number, least: number, most: number): number {
+export function clamp(value: number, least: number, most: number): number {
   return Math.min(most, Math.max(least, value));
 }
 
@@ -64,4 +64,10 @@ export function pinched(view: Viewport, size: Size, factor: number, focus: Point
   const next = zoomed(view, factor);
   const moved = toPixel(next, size, fromPixel(view, size, focus));
   return panned(next, size, { x: focus.x - moved.x, y: focus.y - moved.y });
+}
+
+/** Slides sideways just far enough to keep x well in view. */
+export function including({ center, span }: Viewport, x: number): Viewport {
+  const reach = span.x * 0.45;
+  return { span, center: { x: clamp(center.x, x - reach, x + reach), y: center.y } };
 }

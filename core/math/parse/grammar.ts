@@ -2,7 +2,7 @@ import { binary, inBrackets, number, sideBySide, unary, variable, type Expr } fr
 import { readCall, type Levels } from './calls';
 import type { Cursor } from './cursor';
 import { readNumber, readSuperscript } from './numbers';
-import { CLOSING_BRACKET, isNumeric, isSymbol, type Token } from './tokens';
+import { CLOSING_BRACKET, isNumeric, isSymbol, touches, type Token } from './tokens';
 
 // One function per level of precedence, loosest first.
 
@@ -65,8 +65,9 @@ function readSigned(cursor: Cursor): Expr {
 
 function readCounting(cursor: Cursor): Expr {
   const left = readPower(cursor);
-  // With a bracket after it, the name starts a call: `2 nCr(5, 2)`.
-  if (cursor.peek()?.kind !== 'function' || isSymbol(cursor.peek(1), '(')) return left;
+  if (cursor.peek()?.kind !== 'function') return left;
+  // With a bracket right after it, the name starts a call: `2 nCr(5, 2)`.
+  if (isSymbol(cursor.peek(1), '(') && touches(cursor.peek(), cursor.peek(1))) return left;
   if (acceptName(cursor, 'nCr')) return binary('nCr', left, readPower(cursor));
   return acceptName(cursor, 'nPr') ? binary('nPr', left, readPower(cursor)) : left;
 }

@@ -9,7 +9,7 @@ import { scan } from './scan';
 import { wordOf, type Token } from './tokens';
 import { readWords, type Worded } from './words';
 
-export const MAX_INPUT_LENGTH = 1000;
+const MAX_INPUT_LENGTH = 1000;
 
 /** A problem for the solver: an expression, or an equation when it has a right side. */
 export interface Problem {

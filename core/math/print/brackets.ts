@@ -7,7 +7,7 @@ function isScientific(expr: Expr): boolean {
   return expr.type === 'number' && expr.text.includes('e');
 }
 
-export function isLoose(expr: Expr): boolean {
+function isLoose(expr: Expr): boolean {
   return isBinary(expr, '+', '-', 'mod');
 }
 

@@ -25,13 +25,17 @@ export function roundToDigits(digits: string, significant: number): Rounded {
   return { text: write(value, significant), isComplete: value.eq(digits) };
 }
 
-/** Four decimal places, as homework usually asks, and more where that would leave too few digits. */
-export function roundForHomework(digits: string): Rounded {
+/**
+ * Four decimal places, as homework usually asks, and more where that would leave too few digits.
+ * Short digits are given whole, unless they only look short because they were rounded.
+ */
+export function roundForHomework(digits: string, isExact = true): Rounded {
   const value = new Decimal(digits);
-  if (value.precision() <= 10 || (value.isInteger() && value.e < 15)) {
+  if (isExact && (value.precision() <= 10 || (value.isInteger() && value.e < 15))) {
     return { text: write(value, 15), isComplete: true };
   }
-  return roundToDigits(digits, value.e >= 12 ? 6 : Math.max(value.e + 5, 4));
+  const { text, isComplete } = roundToDigits(digits, value.e >= 12 ? 6 : Math.max(value.e + 5, 4));
+  return { text, isComplete: isComplete && isExact };
 }
 
 /** `= 0.5` or `≈ 3.9894`. */

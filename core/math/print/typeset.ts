@@ -1,5 +1,6 @@
 import { wholeOf } from '../literal';
 import { isBinary, isUnary, type BinaryExpr, type Expr, type UnaryExpr } from '../tree';
+import { somePart } from '../walk';
 import {
   endsInRoot,
   isSingle,
@@ -16,7 +17,8 @@ export type Line = readonly (Expr | string)[];
 export type Piece =
   | string
   | { readonly type: 'fraction'; readonly top: readonly Piece[]; readonly bottom: readonly Piece[] }
-  | { readonly type: 'raised' | 'changed'; readonly pieces: readonly Piece[] };
+  | { readonly type: 'root'; readonly index: string; readonly pieces: readonly Piece[] }
+  | { readonly type: 'raised' | 'changed' | 'tallBrackets'; readonly pieces: readonly Piece[] };
 
 export interface Marks {
   readonly changed?: readonly Expr[];
@@ -42,8 +44,14 @@ const NAMES: Partial<Record<UnaryExpr['op'], string>> = {
   atan: 'tan⁻¹',
 };
 
+function isTall(expr: Expr, { stacked }: Style): boolean {
+  return stacked && somePart(expr, (part) => isBinary(part, '/'));
+}
+
 function within(expr: Expr, style: Style, brackets: boolean): Piece[] {
-  return brackets ? ['(', ...set(expr, style), ')'] : set(expr, style);
+  const pieces = set(expr, style);
+  if (!brackets) return pieces;
+  return isTall(expr, style) ? [{ type: 'tallBrackets', pieces }] : ['(', ...pieces, ')'];
 }
 
 function operand(expr: Expr, style: Style, needed: boolean): Piece[] {
@@ -68,16 +76,18 @@ function setUnary({ op, operand: inner }: UnaryExpr, style: Style): Piece[] {
       return ['|', ...within(inner, style, toText([inner]).includes('|')), '|'];
     case 'sqrt':
     case 'cbrt':
+      if (style.stacked)
+        return [{ type: 'root', index: op === 'sqrt' ? '' : '3', pieces: set(inner, style) }];
       return [op === 'sqrt' ? '√' : '∛', ...single(inner, style)];
     default:
       return [NAMES[op] ?? op, ...within(inner, style, true)];
   }
 }
 
-function setExponent(exponent: Expr, style: Style): Piece[] {
+function setExponent(exponent: Expr, style: Style, onTallBase: boolean): Piece[] {
   const whole = wholeOf(exponent);
   const isMarked = style.stacked && style.changed?.includes(exponent);
-  if (whole !== null && !isMarked) return [toSuperscript(String(whole))];
+  if (whole !== null && !isMarked && !onTallBase) return [toSuperscript(String(whole))];
   if (!style.stacked) return ['^', ...single(exponent, style)];
   return [{ type: 'raised', pieces: set(exponent, style) }];
 }
@@ -91,12 +101,12 @@ function signBetween(expr: BinaryExpr, right: readonly Piece[], style: Style): s
 
 function setBinary(expr: BinaryExpr, style: Style): Piece[] {
   const { op, left, right } = expr;
-  if (op === '^') return [...single(left, style), ...setExponent(right, style)];
+  if (op === '^')
+    return [...single(left, style), ...setExponent(right, style, isTall(left, style))];
   if (op === '/' && style.stacked)
     return [{ type: 'fraction', top: set(left, style), bottom: set(right, style) }];
-  if (op === 'root' && right.type === 'number' && style.stacked && wholeOf(right)) {
-    return [`${toSuperscript(right.text)}√`, ...single(left, style)];
-  }
+  if (op === 'root' && style.stacked)
+    return [{ type: 'root', index: toText([right]), pieces: set(left, style) }];
   if (op === 'logBase') return [`log${toSubscript(toText([right]))}`, ...within(left, style, true)];
   if (!SIGNS[op]) return [op, '(', ...set(left, style), ', ', ...set(right, style), ')'];
 

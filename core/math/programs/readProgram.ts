@@ -32,6 +32,7 @@ const SIGNS = new Map(
   }),
 );
 const COMPARISON = new RegExp(`^(.*?)(${[...SIGNS.keys()].join('|')})(.*)$`);
+const LONGEST_LINE = 250;
 const IS_NAME = new RegExp(`^${NAME}$`);
 
 function readValue(text: string, { variables }: Scope): Expr {
@@ -92,6 +93,8 @@ function readPrint(rest: string, scope: Scope): Statement {
 }
 
 function readStatement(code: string, scope: Scope): Statement {
+  if (code.length > LONGEST_LINE)
+    throw refused(`A line can have up to ${LONGEST_LINE} characters.`);
   if (code === 'end') return { type: 'end' };
   const [, keyword, rest = ''] = /^(go to|[a-z]+)\b\s*(.*)$/.exec(code) ?? [];
   switch (keyword) {

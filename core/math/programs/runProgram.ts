@@ -53,7 +53,7 @@ function* execute(statement: Statement, memory: Memory): Run<number | null> {
   switch (statement.type) {
     case 'input':
       for (const name of statement.names) {
-        const value = yield { type: 'input', prompt: statement.prompt ?? name };
+        const value = yield { type: 'input', prompt: statement.prompt || name };
         if (value) values.set(name, remember(value, mode));
       }
       return null;

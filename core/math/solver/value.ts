@@ -1,6 +1,6 @@
 import type { AngleMode } from '../angle';
 import { evaluate, evaluateExactly } from '../evaluate/evaluate';
-import { isNegative, isWhole, toDecimalText } from '../evaluate/rational';
+import { fromDecimalText, isNegative, isWhole } from '../evaluate/rational';
 import { fractionExpr, literalOf } from '../literal';
 import { roundForHomework, withRelation } from '../print/digits';
 import type { Line } from '../print/typeset';
@@ -16,12 +16,8 @@ export function valueOf(expr: Expr, mode: AngleMode): Value {
 
 /** `= 0.75` or `≈ 1.8333`. Thirty digits that end in zeros may still have more behind them. */
 export function decimalForm({ exact, digits }: Value): string {
-  const rounded = roundForHomework(digits);
-  const written = exact && toDecimalText(exact);
-  return withRelation({
-    ...rounded,
-    isComplete: rounded.isComplete && written !== null && roundForHomework(written).isComplete,
-  });
+  const isExact = exact !== null && fromDecimalText(digits)?.equals(exact) === true;
+  return withRelation(roundForHomework(digits, isExact));
 }
 
 /** The exact answer first, then the other ways to write it: 11/6 = 1 5/6 ≈ 1.8333. */

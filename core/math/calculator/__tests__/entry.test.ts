@@ -35,3 +35,7 @@ test('after an answer, only an operator carries on from it', () => {
 test('open brackets are counted', () => {
   expect(['sin((3)+(4', '3)'].map(missingBrackets)).toEqual(['))', '']);
 });
+
+test('one power key never joins another', () => {
+  expect(insert(entryOf('3²'), '²').text).toBe('3²');
+});

@@ -1,25 +1,34 @@
-import { digitsExpr } from '../../literal';
 import { PROGRAM_EXAMPLES } from '../examples';
-import { readProgram } from '../readProgram';
-import { runProgram } from '../runProgram';
+import { Session } from '../session';
 import { STEP_LIMIT_REACHED } from '../statement';
 
-/** Everything printed, and then the message that it stopped with, if any. */
-function run(source: string, ...answers: number[]): string[] {
-  const program = readProgram(source);
-  if (program.kind === 'error') return [program.message];
-  const output: string[] = [];
-  const running = runProgram(program, 'DEG');
-  let next = running.next();
-  while (!next.done) {
-    if (next.value.type === 'print') output.push(next.value.text);
-    next = running.next(
-      next.value.type === 'input' ? digitsExpr(String(answers.shift())) : undefined,
-    );
+/** Everything shown, and then the message that it stopped with, if any. */
+function run(source: string, ...answers: number[]) {
+  const session = new Session(source, 'DEG');
+  session.runWhile(() => true);
+  for (const answer of answers) {
+    session.answer(String(answer));
+    session.runWhile(() => true);
   }
-  if (next.value.kind === 'done') return output;
-  return [...output, next.value.kind === 'error' ? next.value.message : STEP_LIMIT_REACHED];
+  const { lines, status } = session.state;
+  if (status.kind === 'stepLimit') return [...lines, STEP_LIMIT_REACHED];
+  return status.kind === 'error' ? [...lines, status.message] : lines;
 }
+
+test('a bad answer is asked for again, and a run can pause and stop', () => {
+  const session = new Session('input n\nprint n\ngoto 2', 'DEG');
+  session.runWhile(() => true);
+  expect([' ', '1/0', '1/4'].map((text) => session.answer(text))).toEqual([
+    'Type a number.',
+    'Nothing can be divided by zero.',
+    null,
+  ]);
+  let turns = 2;
+  session.runWhile(() => turns-- > 0);
+  session.stop();
+  session.runWhile(() => true);
+  expect(session.state).toEqual({ lines: ['n › 1/4', '0.25'], status: { kind: 'stopped' } });
+});
 
 test.each([
   ['Celsius to Fahrenheit', [37], '37 °C is 98.6 °F'],

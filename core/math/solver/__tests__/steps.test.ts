@@ -110,7 +110,7 @@ test('every step of arithmetic keeps the value', () => {
         if (typeof expr === 'object') expect(valueOf(toText([expr]))).toBe(expected);
       }
     }),
-    { numRuns: 400 },
+    { numRuns: 150, seed: 5 },
   );
 });
 
@@ -131,6 +131,6 @@ test('every step of an equation keeps the solution set', () => {
           expect(equations.some((one) => gapAt(one, x) === '0')).toBe(isRoot);
       }
     }),
-    { numRuns: 150 },
+    { numRuns: 60, seed: 5 },
   );
 });

@@ -10,6 +10,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '../../components/Text';
 import { corner, space } from '../../theme/measures';
 import { useLook, useTextZoom } from '../../theme/theme';
+import { RULE, TallSign } from './TallSign';
 
 interface Ink {
   size: number;
@@ -74,9 +75,33 @@ function Part({ piece, size, bold }: Ink & { piece: Piece }): ReactNode {
           </View>
         </View>
       );
+    case 'root':
+      return (
+        <View style={styles.tall}>
+          {!!piece.index && (
+            <Text size={size * 0.55} style={styles.index}>
+              {piece.index}
+            </Text>
+          )}
+          <TallSign sign="√" size={size} />
+          <View style={[styles.line, styles.inside, styles.under, { borderColor: colors.text }]}>
+            <Pieces pieces={piece.pieces} size={size} bold={bold} />
+          </View>
+        </View>
+      );
+    case 'tallBrackets':
+      return (
+        <View style={styles.tall}>
+          <TallSign sign="(" size={size} />
+          <View style={[styles.line, styles.inside]}>
+            <Pieces pieces={piece.pieces} size={size} bold={bold} />
+          </View>
+          <TallSign sign=")" size={size} />
+        </View>
+      );
     case 'raised':
       return (
-        <View style={[styles.line, { marginBottom: size * zoom * 0.8 }]}>
+        <View style={[styles.line, styles.raised, { marginBottom: size * zoom * 0.8 }]}>
           <Pieces pieces={piece.pieces} {...smaller(0.65)} />
         </View>
       );
@@ -101,6 +126,11 @@ const styles = StyleSheet.create({
   bold: { fontWeight: '700' },
   fraction: { marginHorizontal: 2, maxWidth: '100%' },
   half: { justifyContent: 'center', paddingHorizontal: 2 },
-  bar: { height: 1.5, borderRadius: 1 },
+  tall: { flexDirection: 'row', maxWidth: '100%', marginVertical: 2 },
+  raised: { alignSelf: 'flex-start' },
+  inside: { flexShrink: 1 },
+  under: { borderTopWidth: RULE, paddingHorizontal: 2 },
+  index: { marginRight: -6 },
+  bar: { height: RULE, borderRadius: 1 },
   changed: { borderRadius: corner.sm, paddingHorizontal: space.xs, paddingVertical: 1 },
 });

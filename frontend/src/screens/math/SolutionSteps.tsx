@@ -7,10 +7,16 @@ import { Text } from '../../components/Text';
 import { space } from '../../theme/measures';
 import { MathLine } from './MathLine';
 
-/** The numbered steps of a solution in one card, each with its reason and its changed part marked. */
+/** The problem as it was understood, then each step with its reason and its changed part marked. */
 export function SolutionSteps({ solution }: { solution: Solution }): ReactNode {
   return (
     <Group>
+      <View style={styles.start}>
+        <Text size="small" tone="soft">
+          Start with
+        </Text>
+        <MathLine line={solution.problem} />
+      </View>
       {solution.steps.map((step, index) => (
         <View key={index} style={styles.step}>
           <NumberDot value={index + 1} />
@@ -34,5 +40,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
   },
+  start: { gap: space.xs, paddingHorizontal: space.lg, paddingVertical: space.md },
   body: { flex: 1, gap: space.xs, paddingTop: 2 },
 });

@@ -18,7 +18,7 @@ export const MONEY: readonly FormulaEntry[] = [
       A: FINAL,
       P: PRINCIPAL,
       r: YEARLY_RATE,
-      n: ['Times interest is added', 'a year', 'positive'],
+      n: ['Times a year that interest is added', '', 'positive'],
       t: YEARS,
     },
   },

@@ -1,0 +1,108 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { KeyButton } from '../KeyButton';
+import {
+  CLOSE,
+  digitKeys,
+  DIVIDE,
+  MINUS,
+  OPEN,
+  PLUS,
+  POINT,
+  SCIENTIFIC_PAGES,
+  STANDARD_KEYS,
+  TIMES,
+  type Key,
+} from '../keys';
+import type { Calculator } from './useCalculator';
+
+const PAGE_LABELS = ['2nd', '3rd', '1st'];
+const DIGIT_ROWS = [
+  ['789', TIMES],
+  ['456', MINUS],
+  ['123', PLUS],
+] as const;
+
+export function Keypad({
+  scientific,
+  calculator,
+}: {
+  scientific: boolean;
+  calculator: Calculator;
+}): ReactNode {
+  const [page, setPage] = useState(0);
+  const functions = SCIENTIFIC_PAGES[page] ?? [];
+
+  const draw = (keys: readonly Key[], look?: { size: number } | { kind: 'operator' }): ReactNode =>
+    keys.map((key) => (
+      <KeyButton
+        key={key.label}
+        face={key}
+        {...look}
+        onPress={() => calculator.press(key.text)}
+        style={styles.key}
+      />
+    ));
+
+  return (
+    <View
+      role="group"
+      aria-label="Keypad"
+      style={[styles.pad, { maxHeight: scientific ? 440 : 400 }]}
+    >
+      {scientific ? (
+        <>
+          <View style={styles.smallRow}>
+            <KeyButton
+              face={{ label: PAGE_LABELS[page] ?? '', name: 'More functions' }}
+              size={16}
+              kind="operator"
+              onPress={() => setPage((page + 1) % SCIENTIFIC_PAGES.length)}
+              style={styles.key}
+            />
+            {draw(functions.slice(0, 5), { size: 16 })}
+          </View>
+          <View style={styles.smallRow}>{draw(functions.slice(5), { size: 16 })}</View>
+        </>
+      ) : (
+        <View style={styles.smallRow}>{draw(STANDARD_KEYS, { size: 18 })}</View>
+      )}
+      <View style={styles.row}>
+        <KeyButton
+          face={{ label: 'AC', name: 'Clear' }}
+          onPress={calculator.clear}
+          style={styles.key}
+        />
+        {draw([OPEN, CLOSE])}
+        {draw([DIVIDE], { kind: 'operator' })}
+      </View>
+      {DIGIT_ROWS.map(([digits, operator]) => (
+        <View key={digits} style={styles.row}>
+          {draw(digitKeys(digits))}
+          {draw([operator], { kind: 'operator' })}
+        </View>
+      ))}
+      <View style={styles.row}>
+        {draw([...digitKeys('0'), POINT])}
+        <KeyButton
+          face={{ icon: 'backspace-outline', name: 'Backspace' }}
+          onPress={calculator.erase}
+          style={styles.key}
+        />
+        <KeyButton
+          face={{ label: '=', name: 'equals' }}
+          kind="main"
+          onPress={calculator.finish}
+          style={styles.key}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pad: { flexGrow: 2, margin: -3 },
+  row: { flexGrow: 3, flexDirection: 'row' },
+  smallRow: { flexGrow: 1, flexDirection: 'row' },
+  key: { flex: 1 },
+});

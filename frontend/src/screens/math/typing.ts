@@ -1,0 +1,50 @@
+import { entryOf, type Entry } from '@chalkpack/core/math/calculator/entry';
+import { useState } from 'react';
+import { Platform, type TextInputProps } from 'react-native';
+
+/** A phone's help with prose only damages math. */
+export const AS_TYPED = {
+  autoCapitalize: 'none',
+  autoComplete: 'off',
+  autoCorrect: false,
+  spellCheck: false,
+} satisfies TextInputProps;
+
+/** Digits are on show, with the signs of −2, 3/4 and 3e8 in reach, which a number pad lacks. */
+export const FOR_A_NUMBER = {
+  ...AS_TYPED,
+  keyboardType: Platform.select({
+    ios: 'numbers-and-punctuation',
+    android: 'visible-password',
+  } as const),
+} satisfies TextInputProps;
+
+interface KeyedField {
+  entry: Entry;
+  /** Changes the text and moves the cursor. */
+  setEntry: (entry: Entry) => void;
+  inputProps: TextInputProps;
+}
+
+/** A text field that our own keys can type into, at its cursor. */
+export function useKeyedField(initial: string): KeyedField {
+  // The cursor is dictated only just after a key. Held all the time, it fights Android's keyboard.
+  const [field, setField] = useState({ ...entryOf(initial), isDictated: false });
+  return {
+    entry: field,
+    setEntry: (entry) => setField({ ...entry, isDictated: true }),
+    inputProps: {
+      ...AS_TYPED,
+      value: field.text,
+      selection: field.isDictated ? field.selection : undefined,
+      onChangeText: (text) => {
+        setField((before) => {
+          const wasAtEnd = before.selection.end >= before.text.length;
+          return { ...(wasAtEnd ? entryOf(text) : before), text, isDictated: false };
+        });
+      },
+      onSelectionChange: ({ nativeEvent: { selection } }) =>
+        setField(({ text }) => ({ text, selection, isDictated: false })),
+    },
+  };
+}

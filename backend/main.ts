@@ -1,5 +1,5 @@
 import { ONLINE_CEILING_MS } from '@chalkpack/core/generate/client';
-import { setTimeout } from 'node:timers';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { readConfig } from './config';
 import { createServer } from './server';
 
@@ -9,7 +9,7 @@ try {
   for (const signal of ['SIGINT', 'SIGTERM'] as const) {
     process.once(signal, () => {
       // Every answer is over by then, and a phone resumes a download that is cut.
-      setTimeout(() => process.exit(), ONLINE_CEILING_MS).unref();
+      void sleep(ONLINE_CEILING_MS, null, { ref: false }).then(() => process.exit());
       void server.close();
     });
   }

@@ -17,8 +17,8 @@ export async function locate(source: string, kind: ModelKind, report: Report): P
   }
   report(`Getting ${source} from Hugging Face`);
   const { downloadFileToCacheDir } = await import('@huggingface/hub');
-  const { HF_ENDPOINT: hubUrl, HF_TOKEN: accessToken } = process.env;
-  return downloadFileToCacheDir({ repo, path, hubUrl, accessToken }).catch((error: Error) => {
+  const hub = { hubUrl: process.env.HF_ENDPOINT, accessToken: process.env.HF_TOKEN };
+  return downloadFileToCacheDir({ repo, path, ...hub }).catch((error: Error) => {
     throw new Error(
       `${source} is not a file here, and Hugging Face did not send it: ${error.message}`,
     );

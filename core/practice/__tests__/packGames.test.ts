@@ -112,7 +112,7 @@ test.each(GRADE_BANDS)(
   'Word Guess for %s: hints give half of a word that its tiles can spell',
   async (band) => {
     const riddles = await dealRiddles(db, seededRandom(3), band);
-    expect(riddles).not.toEqual([]);
+    expect(riddles).toHaveLength(6);
     for (const riddle of riddles) {
       const { word, tiles } = riddle;
       expect(tiles.join('')).not.toContain(word);
@@ -130,7 +130,7 @@ test.each([
   ['college', 4, null],
 ])('Idiom Match for %s offers %i meanings, one of them right', async (band, count, example) => {
   const questions = await dealIdioms(db, seededRandom(4), band);
-  expect(questions).not.toEqual([]);
+  expect(questions).toHaveLength(8);
   expect(new Set(questions.flatMap(({ choices }) => choices)).size).toBe(questions.length * count);
   for (const question of questions) {
     expect(question).toMatchObject({ example, choices: expect.arrayContaining([question.answer]) });

@@ -10,7 +10,8 @@ const SHORTEST_MEANING = 5;
 /** A name takes no article and is never in small letters, and a person is "who", "he" or "she". */
 function namesPerson(term: string, meaning: string, text: string): boolean {
   const isName = !ARTICLE.test(term) && !text.includes(term.toLowerCase());
-  return isName && (/^(\S+ ){2,5}who/.test(meaning) || /\b(He|She|His|Her)\b/.test(text));
+  const opening = splitSentences(text).slice(0, 3).join(' ');
+  return isName && (/^(\S+ ){2,5}who/.test(meaning) || /\b(he|she|his|her)\b/i.test(opening));
 }
 
 /** A lesson that opens by defining its bold term asks for that term. */

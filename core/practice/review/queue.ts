@@ -21,7 +21,9 @@ export interface ReviewItem {
   due: string;
 }
 
-type Sources = Pick<Records, 'starredWords' | 'notes' | 'missedQuestions' | 'reviewStates'>;
+interface Sources extends Pick<Records, 'starredWords' | 'missedQuestions' | 'reviewStates'> {
+  savedAnswers: Records['notes'];
+}
 
 /** The same question has the same id, however often it is missed. */
 export function questionId(question: Question): string {
@@ -40,8 +42,8 @@ export function reviewItems(sources: Sources): ReviewItem[] {
   for (const { id, word, meaning, starredAt } of sources.starredWords) {
     add(id, { kind: 'word', prompt: word, answer: meaning }, starredAt);
   }
-  for (const { id, source, title, body, createdAt } of sources.notes) {
-    const answer = source === 'answer' && body.split(/\n\nSources:?\n/, 1)[0]!.trim();
+  for (const { id, title, body, createdAt } of sources.savedAnswers) {
+    const answer = body.split(/\n\nSources:?\n/, 1)[0]!.trim();
     if (answer && title.trim()) add(id, { kind: 'answer', prompt: title, answer }, createdAt);
   }
   return items.sort((a, b) => (a.due < b.due ? -1 : Number(a.due > b.due)));

@@ -32,9 +32,14 @@ function OneRound({ id, options, onAgain }: Params & { onAgain: () => void }): R
     scroller.current?.scrollTo({ y: 0, animated: false });
   }, [round?.at]);
 
+  // With large text, the verdict would cover the end of the card, where the answer is.
+  const revealAnswer = (): void => scroller.current?.scrollToEnd({ animated: false });
+
   if (round && turn) {
     const { item, right } = turn;
-    const verdict = right !== null && <Verdict round={round} recap={recap(item)} onNext={next} />;
+    const verdict = right !== null && (
+      <Verdict round={round} recap={recap(item)} onShown={revealAnswer} onNext={next} />
+    );
     return (
       <Screen title={title} scrollRef={scroller} footer={verdict}>
         <RoundStatus round={round} prompt={recap(item).prompt} drill={drill} />

@@ -1,5 +1,6 @@
 import { accuracyOf, starsFor } from '@chalkpack/core/practice/progress';
 import { scoreOf, type Round } from '@chalkpack/core/practice/round';
+import { BLANK } from '@chalkpack/core/practice/spoken';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -94,7 +95,9 @@ export function Summary({ id, round, onAgain }: Props): ReactNode {
 
 function RecapRow({ recap, right }: { recap: Recap; right: boolean }): ReactNode {
   const { prompt, answer } = recap;
-  const [shorter, longer] = [prompt, String(answer)].sort((a, b) => a.length - b.length);
+  const [shorter, longer] = [prompt.replace(`${BLANK} `, ''), String(answer)].sort(
+    (a, b) => a.length - b.length,
+  );
   return (
     <Row
       {...(typeof answer === 'number'

@@ -6,6 +6,6 @@ import { useNow } from '../timer/useNow';
 /** "8 to review", or nothing when none is due. */
 export function useReviewBadge(): string | undefined {
   const today = useNow(null);
-  const due = useAppSelector((state) => dueOn(selectReviewItems(state), today).length);
+  const due = dueOn(useAppSelector(selectReviewItems), today).length;
   return due > 0 ? `${due.toLocaleString('en-US')} to review` : undefined;
 }

@@ -2,16 +2,24 @@ import { questionId, reviewItems } from '@chalkpack/core/practice/review/queue';
 import { reschedule } from '@chalkpack/core/practice/review/schedule';
 import type { Question } from '@chalkpack/schemas/records/practice';
 import { createSelector } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
 import { commit, put, remove } from '../records';
 import type { AppState, Thunk } from '../store';
 
+/** Stays the same list while any other note is being typed, so the queue is not rebuilt. */
+const selectSavedAnswers = createSelector(
+  (state: AppState) => state.records.notes,
+  (notes) => notes.filter(({ source }) => source === 'answer'),
+  { memoizeOptions: { resultEqualityCheck: shallowEqual } },
+);
+
 export const selectReviewItems = createSelector(
   (state: AppState) => state.records.starredWords,
-  (state: AppState) => state.records.notes,
+  selectSavedAnswers,
   (state: AppState) => state.records.missedQuestions,
   (state: AppState) => state.records.reviewStates,
-  (starredWords, notes, missedQuestions, reviewStates) =>
-    reviewItems({ starredWords, notes, missedQuestions, reviewStates }),
+  (starredWords, savedAnswers, missedQuestions, reviewStates) =>
+    reviewItems({ starredWords, savedAnswers, missedQuestions, reviewStates }),
 );
 
 export function gradeReview(id: string, right: boolean): Thunk {

@@ -1,3 +1,4 @@
+import { BLANK } from '@chalkpack/core/practice/spoken';
 import type { ChoiceQuestion } from '@chalkpack/schemas/records/practice';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -63,7 +64,7 @@ export function ChoiceCard({ item, onAnswer }: CardProps<ChoiceQuestion>): React
         <Text size="small" tone="soft" center>
           {task}
         </Text>
-        <Prompt text={prompt} />
+        <Prompt text={chosen === null ? prompt : prompt.replace(BLANK, answer)} />
         {!!example && (
           <Text tone="soft" center>
             “{example}”

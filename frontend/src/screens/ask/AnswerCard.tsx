@@ -1,15 +1,23 @@
 import { NOT_FROM_LIBRARY } from '@chalkpack/core/answer/answer';
 import { GENERATED_MARK } from '@chalkpack/core/cite/answerNote';
+import type { Solution } from '@chalkpack/core/math/solver/solution';
 import type { AskEntry } from '@chalkpack/schemas/records/ask';
 import { BAND_NAMES, GRADE_BANDS } from '@chalkpack/schemas/school';
 import { useState, type ReactNode } from 'react';
 import Animated, { FadeIn } from 'react-native-reanimated';
-import { Badge, NumberDot } from '../../components/Chip';
+import { Badge } from '../../components/Chip';
 import { Panel, Wrap } from '../../components/layout';
 import { Text } from '../../components/Text';
 import { space } from '../../theme/measures';
+import { AnswerBody } from './AnswerBody';
 
-export function AnswerCard({ entry, declined }: { entry: AskEntry; declined: boolean }): ReactNode {
+interface Props {
+  entry: AskEntry;
+  solution: Solution | null;
+  declined: boolean;
+}
+
+export function AnswerCard({ entry, solution, declined }: Props): ReactNode {
   // Shorter wording that takes over keeps the height, so the buttons stay under the thumb.
   const [height, setHeight] = useState(0);
   return (
@@ -29,25 +37,10 @@ export function AnswerCard({ entry, declined }: { entry: AskEntry; declined: boo
           onLayout={({ nativeEvent }) => !entry.generated && setHeight(nativeEvent.layout.height)}
           style={{ gap: space.md, minHeight: entry.generated ? height : 0 }}
         >
-          {entry.parts.map((part, index) => (
-            <Part key={index} entry={entry} {...part} />
-          ))}
+          <AnswerBody entry={entry} solution={solution} />
         </Animated.View>
       )}
     </Panel>
-  );
-}
-
-function Part({
-  entry,
-  text,
-  citation,
-}: AskEntry['parts'][number] & { entry: AskEntry }): ReactNode {
-  const place = entry.sources.findIndex(({ id }) => id === citation);
-  return (
-    <Text size={entry.kind === 'math' ? 'title' : 'large'}>
-      {text} {place >= 0 && <NumberDot value={place + 1} />}
-    </Text>
   );
 }
 

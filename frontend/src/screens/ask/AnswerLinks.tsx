@@ -1,8 +1,8 @@
 import type { Lead } from '@chalkpack/core/answer/answer';
-import { solutionOf } from '@chalkpack/core/cite/answerNote';
+import type { Solution } from '@chalkpack/core/math/solver/solution';
 import type { AskEntry } from '@chalkpack/schemas/records/ask';
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Chip, NumberDot } from '../../components/Chip';
 import { Group, Section, Wrap } from '../../components/layout';
 import { Row } from '../../components/Row';
@@ -10,9 +10,14 @@ import { shelfName } from '../library/shelfName';
 import { SolutionSteps } from '../math/SolutionSteps';
 
 /** The solver's steps, or the way to the whole dictionary entry. */
-export function Lookup({ entry }: { entry: AskEntry }): ReactNode {
+export function Lookup({
+  entry,
+  solution,
+}: {
+  entry: AskEntry;
+  solution: Solution | null;
+}): ReactNode {
   const navigation = useNavigation();
-  const solution = useMemo(() => solutionOf(entry), [entry]);
   const word = entry.kind === 'word' && entry.lookup;
   if (word) {
     return (

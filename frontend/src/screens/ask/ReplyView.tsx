@@ -1,3 +1,4 @@
+import { solveQuestion } from '@chalkpack/core/math/question';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Emoji } from '../../components/Icon';
@@ -46,10 +47,11 @@ export function ReplyView({ turn, onAsk }: Props): ReactNode {
       );
     case 'answer': {
       const { entry, onward, fellBack } = reply;
+      const solution = entry.kind === 'math' ? solveQuestion(entry.lookup ?? '') : null;
       const declined = entry.kind === 'none' && !entry.generated;
       return (
         <>
-          <AnswerCard entry={entry} declined={declined} />
+          <AnswerCard entry={entry} solution={solution} declined={declined} />
           {!declined && (
             <AnswerActions
               entry={entry}
@@ -64,7 +66,7 @@ export function ReplyView({ turn, onAsk }: Props): ReactNode {
               No online answer could be used, so this one is offline.
             </Text>
           )}
-          <Lookup entry={entry} />
+          <Lookup entry={entry} solution={solution} />
           <Sources entry={entry} />
           <Leads
             title={entry.kind === 'none' ? 'Nearest topics' : 'Keep going'}

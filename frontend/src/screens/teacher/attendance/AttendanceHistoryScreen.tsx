@@ -11,7 +11,7 @@ import { Screen } from '../../../components/Screen';
 import { Segments } from '../../../components/Segments';
 import { Text } from '../../../components/Text';
 import { useAppDispatch, useAppSelector, useRecord } from '../../../hooks/store';
-import { exportAttendance } from '../../../state/teacher/attendance';
+import { exportAttendance, saveAttendance } from '../../../state/teacher/attendance';
 import { selectRegisters } from '../../../state/teacher/selectors';
 import { space } from '../../../theme/measures';
 import { DayInput } from '../DayInput';
@@ -54,7 +54,9 @@ export function AttendanceHistoryScreen({ route }: ClassScreenProps): ReactNode 
     );
   }
 
-  const unfinished = registers.filter(({ isComplete }) => !isComplete).length;
+  const unfinished = registers.filter(({ isComplete }) => !isComplete);
+  const finishAll = (): Promise<unknown> =>
+    Promise.all(unfinished.map(({ date }) => dispatch(saveAttendance(classId, date))));
   const header = (
     <>
       <Wrap>
@@ -62,11 +64,12 @@ export function AttendanceHistoryScreen({ route }: ClassScreenProps): ReactNode 
         <RangeEnd label="To" day={to} onChange={(day) => setRange({ ...range, to: day })} />
       </Wrap>
       <Segments label="Show" options={VIEWS} value={view} onChange={setView} />
-      {unfinished > 0 && (
+      {unfinished.length > 0 && (
         <Notice
           kind="caution"
-          message={`${plural(unfinished, 'day is', 'days are')} unfinished`}
-          detail="Only the marks that you tapped count so far. Open the day and save it to record the rest as present."
+          message={`${plural(unfinished.length, 'day is', 'days are')} unfinished`}
+          detail="Only the marks that you tapped count so far."
+          actions={[{ label: 'Mark the rest present', onPress: finishAll }]}
         />
       )}
     </>

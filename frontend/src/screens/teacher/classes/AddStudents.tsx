@@ -39,7 +39,7 @@ export function NoStudents({ classId }: { classId: string }): ReactNode {
       <EmptyState
         emoji="🪑"
         title="No students yet"
-        detail="Import the class list, or add students one at a time."
+        detail="Import the class list, or type the names."
       />
       <AddStudents classId={classId} urgent />
     </>

@@ -50,11 +50,13 @@ export function StudentFormScreen({ route }: ClassScreenProps<{ studentId?: stri
     reset(undefined, { keepFieldsRef: true });
   }
 
-  const submit = handleSubmit((details) => {
+  const check = handleSubmit((details) => {
     const isNewName = !editing || fullName(editing) !== fullName(details);
     if (isNewName && classmates.hasNameOf(details)) setNamesake(details);
     else store(details);
   });
+  // A double tap's second half meets the emptied form, which is nobody's mistake.
+  const submit = (): unknown => (formState.isDirty || !lastAdded) && check();
 
   return (
     <Screen

@@ -10,26 +10,17 @@ import { Text } from '../../../components/Text';
 import { TextField } from '../../../components/TextField';
 import { useAppDispatch, useRecord } from '../../../hooks/store';
 import { saveLessonPlan } from '../../../state/teacher/lessonPlans';
-import { useTextZoom } from '../../../theme/theme';
 import { DayInput } from '../DayInput';
 import { useClassTitle, useToday, type ClassScreenProps } from '../hooks';
 import { PlanActions } from './PlanActions';
 
 const PARTS = [
-  {
-    name: 'objectives',
-    label: 'Objectives',
-    placeholder: 'What will they learn? One on each line.',
-    height: 116,
-  },
-  {
-    name: 'activities',
-    label: 'Activities',
-    placeholder: 'What will they do? One on each line.',
-    height: 140,
-  },
-  { name: 'homework', label: 'Homework', placeholder: 'What is due, and when?', height: 94 },
+  { name: 'objectives', label: 'Objectives', placeholder: 'One objective on each line' },
+  { name: 'activities', label: 'Activities', placeholder: 'One activity on each line' },
+  { name: 'homework', label: 'Homework', placeholder: 'What is due, and when?' },
 ] as const;
+
+const MOST_LINES_SHOWN = 40;
 
 /** `id` may be new: the plan is stored once something is typed. */
 export function LessonPlanScreen({ route }: ClassScreenProps<{ id: string }>): ReactNode {
@@ -38,7 +29,6 @@ export function LessonPlanScreen({ route }: ClassScreenProps<{ id: string }>): R
   const dispatch = useAppDispatch();
   const plan = useRecord('lessonPlans', id);
   const today = useToday();
-  const zoom = useTextZoom();
   // The lists are kept as typed here, since storing them drops blank lines.
   const [draft, setDraft] = useState({
     title: plan?.title ?? '',
@@ -90,12 +80,11 @@ export function LessonPlanScreen({ route }: ClassScreenProps<{ id: string }>): R
           Saves as you type
         </Text>
       </Wrap>
-      {PARTS.map(({ name, height, ...field }) => (
+      {PARTS.map(({ name, ...field }) => (
         <TextField
           key={name}
           {...field}
-          multiline
-          style={{ minHeight: height * zoom }}
+          growTo={MOST_LINES_SHOWN}
           value={draft[name]}
           onChangeText={(text) => change({ [name]: text })}
         />

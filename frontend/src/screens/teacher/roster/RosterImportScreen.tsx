@@ -22,13 +22,20 @@ export function RosterImportScreen({ route }: ClassScreenProps): ReactNode {
 
   function confirm(plan: ImportPlan): void {
     roster.confirm(plan);
-    if (plan.skipped.length > 0) return;
+    if (plan.skipped.length === 0) finish(plan);
+  }
+
+  function finish(plan: ImportPlan): void {
     showToast(summarize(plan));
     navigation.goBack();
   }
 
   function mainAction(): { label: string; onPress: OnPress } {
-    if (step.at === 'done') return { label: 'Done', onPress: () => navigation.goBack() };
+    if (step.at === 'done') return { label: 'Done', onPress: () => finish(step.plan) };
+    if (step.at === 'refused' && step.table) {
+      const { table } = step;
+      return { label: 'Pick the columns', onPress: () => roster.pickColumns(table) };
+    }
     if (step.at === 'columns') {
       return { label: 'Preview', onPress: () => roster.preview(step.table, step.layout) };
     }
@@ -57,6 +64,7 @@ export function RosterImportScreen({ route }: ClassScreenProps): ReactNode {
 }
 
 function StepContent({ step, fileName, ...roster }: RosterImport): ReactNode {
+  const another = [{ label: 'Choose another file', onPress: roster.chooseFile }];
   switch (step.at) {
     case 'start':
       return <RosterExample />;
@@ -70,9 +78,7 @@ function StepContent({ step, fileName, ...roster }: RosterImport): ReactNode {
             kind={table ? 'caution' : 'error'}
             message={table ? 'Which columns hold the names?' : `Nothing was added from ${fileName}`}
             detail={message}
-            actions={
-              table && [{ label: 'Pick the columns', onPress: () => roster.pickColumns(table) }]
-            }
+            actions={table && another}
           />
           <RosterExample />
         </>
@@ -89,7 +95,7 @@ function StepContent({ step, fileName, ...roster }: RosterImport): ReactNode {
           <Notice
             message={`${added.length} to add, ${skipped.length} to skip`}
             detail={`A preview of ${fileName}. Nothing is added yet.`}
-            actions={[{ label: 'Choose another file', onPress: roster.chooseFile }]}
+            actions={another}
           />
         ) : (
           <Notice

@@ -3,6 +3,7 @@ import type { Entry } from '@chalkpack/core/roster/entries';
 import { suggestLayout, UnknownHeaders, type Layout } from '@chalkpack/core/roster/layout';
 import { checkFileSize } from '@chalkpack/core/roster/limits';
 import { addAnyway, planImport, type ImportPlan } from '@chalkpack/core/roster/plan';
+import { readTable } from '@chalkpack/core/roster/readTable';
 import type { Table } from '@chalkpack/core/roster/table';
 import { useState } from 'react';
 import { useAppDispatch } from '../../../hooks/store';
@@ -58,8 +59,6 @@ export function useRosterImport(classId: string): RosterImport {
       setStep({ at: 'reading' });
       try {
         checkFileSize(file.size);
-        // Its XML and decoding libraries would slow every start-up.
-        const { readTable } = await import('@chalkpack/core/roster/readTable');
         preview(readTable(await file.read()));
       } catch (error) {
         refuse(error);

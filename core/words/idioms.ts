@@ -5,8 +5,8 @@ import { fitOf, toTerms, totalWeight, type Fit, type IdiomTerms, type Term } fro
 import { searchKey, wordKey } from './key';
 import { suggestSpellings, unknownWords } from './speller';
 
-/** The share of a search's words that an idiom must have. */
-const ENOUGH = 0.65;
+/** The share of a search's words that an idiom's phrase, or else its meaning, must have. */
+const ENOUGH = { typed: 0.65, meant: 0.75 };
 const MOST_CORRECTED = 3;
 
 export interface Idiom {
@@ -16,6 +16,8 @@ export interface Idiom {
   example: string;
   /** What it is about. Idioms that mean nearly the same share a group. */
   groups: string[];
+  /** The usual wording, which the example uses, when a search found another one. */
+  sameAs?: string;
 }
 
 type IdiomRow = Omit<Idiom, 'groups'> & { topics: string };
@@ -84,8 +86,8 @@ export async function readIdioms(db: SqlReader, ids: number[]): Promise<Idiom[]>
 function rank(matches: Match[]): Idiom[] {
   const score = ({ typed, whole, meant }: Match): number =>
     Math.max(
-      typed >= ENOUGH || whole === 1 ? 2 * typed + whole : 0,
-      meant >= ENOUGH ? 2 * meant : 0,
+      typed >= ENOUGH.typed || whole === 1 ? 2 * typed + whole : 0,
+      meant >= ENOUGH.meant ? 2 * meant : 0,
     );
   return matches
     .filter((match) => score(match) > 0)
@@ -108,6 +110,7 @@ async function matchIdioms(db: SqlReader, search: Term[], unfinished: boolean): 
   );
   return rows.map((row) => {
     const fit = fitOf(search, JSON.parse(row.terms) as IdiomTerms, unfinished);
-    return { ...fit, idiom: { ...toIdiom(row), phrase: fit.phrase } };
+    const sameAs = fit.phrase === row.phrase ? undefined : row.phrase;
+    return { ...fit, idiom: { ...toIdiom(row), phrase: fit.phrase, sameAs } };
   });
 }

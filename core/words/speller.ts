@@ -22,7 +22,7 @@ const EVERYDAY = 28;
 const RARE = 80;
 
 /** The most that a word may cost and still be offered beside a real, rare one. */
-const LIKELY_COST = 1.5;
+const LIKELY_COST = 1.7;
 
 interface Candidate {
   key: string;

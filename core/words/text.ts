@@ -19,7 +19,12 @@ export async function wordsAsText(
     const { idioms, entry } = await searchSayings(db, query);
     const lines = entry
       ? dictionaryLines(entry)
-      : idioms.flatMap(({ phrase, meaning, example }) => [phrase, meaning, example]);
+      : idioms.flatMap(({ phrase, meaning, example, sameAs }) => [
+          phrase,
+          meaning,
+          ...labelled('Same as', sameAs ? [sameAs] : []),
+          example,
+        ]);
     return { headword: idioms[0]?.phrase ?? entry?.word ?? null, text: lines.join('\n') };
   }
   const { entry, also, others } = await lookUp(db, query);

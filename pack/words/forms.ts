@@ -54,13 +54,21 @@ export function gatherForms(headwords: Headwords, sources: Sources): Forms {
   const uninflected = new Set(
     sources.irregulars.filter(({ form, base }) => form === base).map((one) => one.part + one.form),
   );
-  for (const [key, { senses }] of headwords) {
-    if (!/^[a-z]{3,}$/.test(key)) continue;
+  const plainWords = [...headwords].filter(([key]) => /^[a-z]{3,}$/.test(key));
+  for (const [key, { senses }] of plainWords) {
     for (const part of new Set(senses.filter((sense) => !isName(sense)).map((one) => one.part))) {
       for (const form of regularForms(key, part)) {
         if (sources.levels.has(form) && !uninflected.has(part + form)) add(form, key, part);
       }
     }
+  }
+
+  // Some nouns are used as verbs that WordNet lacks: "bookmarked", "showcasing".
+  const isUnclaimed = (form: string): boolean =>
+    sources.levels.has(form) && !headwords.has(form) && !forms.has(form);
+  for (const [key, { senses }] of plainWords) {
+    if (senses.every(isName)) continue;
+    for (const form of regularForms(key, 'verb').filter(isUnclaimed)) add(form, key, 'noun');
   }
   return forms;
 }

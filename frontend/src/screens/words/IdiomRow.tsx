@@ -5,7 +5,8 @@ import { Text } from '../../components/Text';
 import { space } from '../../theme/measures';
 import { ListenButton } from './ListenButton';
 
-export function IdiomRow({ idiom: { phrase, meaning, example } }: { idiom: Idiom }): ReactNode {
+export function IdiomRow({ idiom }: { idiom: Idiom }): ReactNode {
+  const { phrase, meaning, example, sameAs } = idiom;
   return (
     <View style={styles.row}>
       <View style={styles.top}>
@@ -15,6 +16,11 @@ export function IdiomRow({ idiom: { phrase, meaning, example } }: { idiom: Idiom
         <ListenButton name={phrase} text={`${phrase}. ${meaning} ${example}`} />
       </View>
       <Text selectable>{meaning}</Text>
+      {!!sameAs && (
+        <Text size="small">
+          Same as <Text bold>{sameAs}</Text>
+        </Text>
+      )}
       <Text size="small" tone="soft">
         “{example}”
       </Text>
@@ -23,7 +29,7 @@ export function IdiomRow({ idiom: { phrase, meaning, example } }: { idiom: Idiom
 }
 
 const styles = StyleSheet.create({
-  row: { padding: space.lg, paddingTop: space.sm, gap: 2 },
+  row: { padding: space.lg, paddingTop: space.md, gap: 2 },
   top: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   phrase: { flex: 1 },
 });

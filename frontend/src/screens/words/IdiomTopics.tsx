@@ -25,8 +25,8 @@ export function IdiomTopics(): ReactNode {
     <>
       <Group>
         <Row
-          title="All idioms, A to Z"
-          detail="Sayings that mean more than their words"
+          title="All idioms"
+          detail="From A to Z"
           leading={<Glyph ground="lilac" emoji="💬" />}
           onPress={() => navigation.navigate('Idioms', {})}
         />

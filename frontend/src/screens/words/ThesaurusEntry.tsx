@@ -1,9 +1,11 @@
 import type { Entry } from '@chalkpack/core/words/entry';
 import { thesaurusSenses } from '@chalkpack/core/words/thesaurus';
 import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Panel, Section } from '../../components/layout';
 import { Text } from '../../components/Text';
+import { space } from '../../theme/measures';
 import { EntryHeading } from './EntryHeading';
 import { SenseLabel } from './SenseLabel';
 import { WordChips } from './WordChips';
@@ -32,18 +34,20 @@ export function ThesaurusEntry({ entry }: { entry: Entry }): ReactNode {
   }
   return (
     <>
-      {senses.slice(0, count).map((sense, at) => [
-        <Panel key={at}>
-          {at === 0 && <EntryHeading entry={entry} />}
-          <SenseLabel sense={sense} />
-          <Text>{sense.definition}</Text>
-        </Panel>,
-        LISTS.filter(([, list]) => sense[list].length > 0).map(([title, list]) => (
-          <Section key={list} title={title}>
-            <WordChips words={sense[list]} />
-          </Section>
-        )),
-      ])}
+      {senses.slice(0, count).map((sense, at) => (
+        <View key={at} style={styles.sense}>
+          <Panel style={at > 0 && styles.later}>
+            {at === 0 && <EntryHeading entry={entry} />}
+            <SenseLabel sense={sense} />
+            <Text>{sense.definition}</Text>
+          </Panel>
+          {LISTS.filter(([, list]) => sense[list].length > 0).map(([title, list]) => (
+            <Section key={list} title={title}>
+              <WordChips words={sense[list]} />
+            </Section>
+          ))}
+        </View>
+      ))}
       {senses.length > count && (
         <Button
           kind="grey"
@@ -55,3 +59,8 @@ export function ThesaurusEntry({ entry }: { entry: Entry }): ReactNode {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  sense: { gap: space.xs, marginBottom: space.md },
+  later: { gap: space.xs },
+});

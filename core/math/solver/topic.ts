@@ -41,7 +41,7 @@ function algebraTopic({ left, right }: Problem, parts: readonly Expr[]): string 
     hasVariable(part.left) &&
     (part.op === '^' || hasVariable(part.right));
   if (parts.some(isSquared)) return 'Quadratic equations';
-  return isBinary(left, '/') && isBinary(right, '/') ? 'Proportions' : 'Solving equations';
+  return isBinary(left, '/') && isBinary(right, '/') ? 'Proportions' : 'Linear equations';
 }
 
 function arithmeticTopic(parts: readonly Expr[]): string {

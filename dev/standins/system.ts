@@ -1,23 +1,29 @@
 import { version } from '@chalkpack/frontend/package.json';
 import { showToast } from '@chalkpack/frontend/src/components/toast';
 import type {
-  PickedFile,
+  PickedDocument,
   Speaker,
   SharedFile,
   SystemServices,
 } from '@chalkpack/frontend/src/services/services';
 import { CryptoDigestAlgorithm, digest, randomUUID } from 'expo-crypto';
 import * as Device from 'expo-device';
+import { files } from './files';
 
 /** `accept` is as in a file input. */
-export function chooseFile(accept = ''): Promise<PickedFile | null> {
+export function chooseFile(accept = ''): Promise<PickedDocument | null> {
   return new Promise((resolve) => {
     const input = Object.assign(document.createElement('input'), { type: 'file', accept });
     input.oncancel = () => resolve(null);
     input.onchange = () => {
       const file = input.files![0]!;
-      const read = async (): Promise<Uint8Array> => new Uint8Array(await file.arrayBuffer());
-      resolve({ name: file.name, size: file.size, uri: URL.createObjectURL(file), read });
+      resolve({
+        name: file.name,
+        size: file.size,
+        uri: URL.createObjectURL(file),
+        read: () => file.bytes(),
+        readPart: ({ start, end }) => file.slice(start, end).bytes(),
+      });
     };
     input.click();
   });
@@ -44,6 +50,8 @@ export const systemServices: SystemServices = {
   },
   pickFile: () => chooseFile(),
   shareFile,
+  shareStoredFile: async (path, mimeType) =>
+    shareFile({ name: path.split('/').pop()!, mimeType, bytes: await files.read(path) }),
   shareText: (text) =>
     shareFile({
       name: 'chalkpack.txt',

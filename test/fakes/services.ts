@@ -1,6 +1,6 @@
 import type {
   DateTimeInputProps,
-  PickedFile,
+  PickedDocument,
   Services,
   SharedFile,
 } from '@chalkpack/frontend/src/services/services';
@@ -40,8 +40,14 @@ function DateTimeInput({ label, value, onChange }: DateTimeInputProps): ReactNod
   return createElement('View', { accessibilityLabel: label, value, onPick: onChange });
 }
 
-export function pickedFile(name: string, bytes: Uint8Array): PickedFile {
-  return { name, size: bytes.length, uri: `file:///picked/${name}`, read: async () => bytes };
+export function pickedFile(name: string, bytes: Uint8Array): PickedDocument {
+  return {
+    name,
+    size: bytes.length,
+    uri: `file:///picked/${name}`,
+    read: async () => bytes,
+    readPart: async ({ start, end }) => bytes.slice(start, end),
+  };
 }
 
 /** A whole phone. Assign to any member, such as `now` or `pickFile`, to change what it does. */
@@ -65,6 +71,10 @@ export function fakeServices(): FakeServices {
     speaker: { speak: async (text) => void outbox.spoken.push(text), stop() {} },
     pickFile: async () => null,
     shareFile: async (file) => void outbox.files.push(file),
+    async shareStoredFile(path, mimeType) {
+      const bytes = await disk.files.read(path);
+      outbox.files.push({ name: path.split('/').pop()!, mimeType, bytes });
+    },
     shareText: async (text) => void outbox.texts.push(text),
     copyText: async (text) => void outbox.copied.push(text),
     openLink: async (url) => void outbox.links.push(url),

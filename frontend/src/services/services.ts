@@ -1,5 +1,5 @@
 import type { PackSource } from '@chalkpack/core/install/source';
-import type { Files, Random, SqlDatabase } from '@chalkpack/core/ports';
+import type { ByteRange, Files, Random, SqlDatabase } from '@chalkpack/core/ports';
 import type { ComponentType } from 'react';
 import type { AlertServices } from './alerts';
 import type { AnswerServices } from './answers';
@@ -25,6 +25,10 @@ export interface PickedFile {
   uri: string;
   /** Check `size` first: this loads the whole file. */
   read(): Promise<Uint8Array>;
+}
+
+export interface PickedDocument extends PickedFile {
+  readPart(range: ByteRange): Promise<Uint8Array>;
 }
 
 export interface SharedFile {
@@ -63,8 +67,10 @@ export interface SystemServices {
   random: Random;
   device: DeviceInfo;
   /** Opens the system's file picker. Null when the user backs out. */
-  pickFile(): Promise<PickedFile | null>;
+  pickFile(): Promise<PickedDocument | null>;
   shareFile(file: SharedFile): Promise<void>;
+  /** Shares a file in the app's folder, without loading it. */
+  shareStoredFile(path: string, mimeType: string): Promise<void>;
   shareText(text: string): Promise<void>;
   copyText(text: string): Promise<void>;
   openLink(url: string): Promise<void>;

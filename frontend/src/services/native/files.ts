@@ -1,3 +1,4 @@
+import type { ByteRange } from '@chalkpack/core/ports';
 import { Directory, File, FileMode, Paths, type FileHandle } from 'expo-file-system';
 import type { AppFiles } from '../services';
 
@@ -27,17 +28,16 @@ function at<Result>(
   }
 }
 
+export function readPart(file: File, { start, end }: ByteRange): Uint8Array {
+  return at(file, FileMode.ReadOnly, start, (handle) => handle.readBytes(end - start));
+}
+
 export const files: AppFiles = {
   async size(path) {
     const file = fileAt(path);
     return file.exists ? file.size : null;
   },
-  async read(path, range) {
-    if (!range) return fileAt(path).bytes();
-    return at(fileAt(path), FileMode.ReadOnly, range.start, (handle) =>
-      handle.readBytes(range.end - range.start),
-    );
-  },
+  read: async (path, range) => (range ? readPart(fileAt(path), range) : fileAt(path).bytes()),
   async write(path, bytes, offset) {
     const file = placeFor(path);
     if (offset === undefined || !file.exists) file.write(bytes);

@@ -9,6 +9,7 @@ import { shareAsync } from 'expo-sharing';
 import { openBrowserAsync } from 'expo-web-browser';
 import { Linking, Share } from 'react-native';
 import type { SystemServices } from '../services';
+import { fileAt, readPart } from './files';
 
 export const systemServices: SystemServices = {
   sha256: (bytes) => digest(CryptoDigestAlgorithm.SHA256, bytes as Uint8Array<ArrayBuffer>),
@@ -26,13 +27,20 @@ export const systemServices: SystemServices = {
     const [asset] = (await getDocumentAsync({ type: '*/*' })).assets ?? [];
     if (!asset) return null;
     const file = new File(asset.uri);
-    return { name: asset.name, size: file.size, uri: asset.uri, read: () => file.bytes() };
+    return {
+      name: asset.name,
+      size: file.size,
+      uri: asset.uri,
+      read: () => file.bytes(),
+      readPart: async (range) => readPart(file, range),
+    };
   },
   async shareFile({ name, mimeType, bytes }) {
     const file = new File(Paths.cache, name);
     file.write(bytes);
     await shareAsync(file.uri, { mimeType });
   },
+  shareStoredFile: (path, mimeType) => shareAsync(fileAt(path).uri, { mimeType }),
   shareText: async (message) => void (await Share.share({ message })),
   copyText: async (text) => void (await setStringAsync(text)),
   openLink: async (url) => void (await openBrowserAsync(url)),

@@ -9,7 +9,7 @@ import { DateTimeInput } from './src/services/native/DateTimeInput';
 import { files } from './src/services/native/files';
 import { packSource } from './src/services/native/packSource';
 import { speaker } from './src/services/native/speaker';
-import { systemServices } from './src/services/native/system';
+import { clearCachedCopies, systemServices } from './src/services/native/system';
 import { voiceServices } from './src/services/native/voice';
 import type { Services } from './src/services/services';
 
@@ -30,4 +30,5 @@ const services: Services = {
   ...voiceServices,
 };
 
+clearCachedCopies();
 registerRootComponent(() => createElement(CaptureHost, null, createElement(App, { services })));

@@ -3,7 +3,7 @@ import { createContext, type ReactNode, type Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN_WIDTH, space, touch } from '../theme/measures';
-import { useLook } from '../theme/theme';
+import { useLook, useTextZoom } from '../theme/theme';
 import { IconButton } from './Button';
 import { Text } from './Text';
 import type { OnPress } from './Touchable';
@@ -94,7 +94,7 @@ function TitleBar({ title, subtitle, actions }: Props): ReactNode {
     <View style={styles.bar}>
       <IconButton icon="chevron-back" label="Back" onPress={() => navigation.goBack()} />
       <View style={[styles.line, styles.fill]}>
-        <View style={styles.title}>
+        <View style={[styles.title, { flexBasis: 120 * useTextZoom() }]}>
           <Text role="heading" aria-level={1} size="heading" numberOfLines={2}>
             {title}
           </Text>

@@ -3,13 +3,23 @@ import Constants from 'expo-constants';
 import { CryptoDigestAlgorithm, digest, randomUUID } from 'expo-crypto';
 import * as Device from 'expo-device';
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { shareAsync } from 'expo-sharing';
 import { openBrowserAsync } from 'expo-web-browser';
 import { Linking, Share } from 'react-native';
 import type { SystemServices } from '../services';
 import { fileAt, readPart } from './files';
+
+const SHARED = 'Shared';
+
+/** The pickers, the camera and sharing leave copies in the cache, and one may be a class list. */
+export function clearCachedCopies(): void {
+  for (const name of ['Camera', 'DocumentPicker', 'ImagePicker', SHARED]) {
+    const folder = new Directory(Paths.cache, name);
+    if (folder.exists) folder.delete();
+  }
+}
 
 export const systemServices: SystemServices = {
   sha256: (bytes) => digest(CryptoDigestAlgorithm.SHA256, bytes as Uint8Array<ArrayBuffer>),
@@ -36,7 +46,8 @@ export const systemServices: SystemServices = {
     };
   },
   async shareFile({ name, mimeType, bytes }) {
-    const file = new File(Paths.cache, name);
+    const file = new File(Paths.cache, SHARED, name);
+    file.create({ intermediates: true, overwrite: true });
     file.write(bytes);
     await shareAsync(file.uri, { mimeType });
   },

@@ -60,7 +60,8 @@ async function readPage(pdf: PdfPages, page: number, { recognize }: Reading): Pr
   const layer = layerText(await pdf.textOf(page).catch(refuse));
   if (letters(layer) > LONGEST_STAMP) return layer;
   const recognized = await recognize(await pdf.pictureOf(page).catch(refuse));
-  return letters(recognized) > 1.25 * letters(layer) ? recognized : layer;
+  // The layer is exact, so it gives way only to clearly more text.
+  return letters(layer) === 0 || letters(recognized) > letters(layer) + 10 ? recognized : layer;
 }
 
 function letters(text: string): number {
@@ -68,6 +69,7 @@ function letters(text: string): number {
 }
 
 function refuse(error: Error): never {
+  if (error instanceof Refusal) throw error;
   throw new Refusal(
     error.message === NEEDS_PASSWORD
       ? 'This PDF is locked with a password. Ask for a copy without one.'

@@ -1,6 +1,6 @@
-/** "1.", "2)", "(3)", "Q4" or "Question 5:", but not the start of 1.5 or 12:30. */
+/** "1.", "2)", "(3)", "Q4", "Question 5" or "Question:", but not the start of 1.5 or 12:30. */
 const NUMBER =
-  /^(?:(\d{1,3}) ?(?:\)|\.(?!\d))|\((\d{1,3})\)(?=\s|$)(?!\s+[-−+×÷=]\s)|(?:Q\.?|Question|Problem|#) ?(\d{1,3})\b(?!\.\d)[.):]?)\s*/;
+  /^(?:(\d{1,3}) ?(?:\)|\.(?!\d))|\((\d{1,3})\)(?=\s|$)(?!\s+[-−+×÷=]\s)|(?:Q\.?|Question|Problem|#) ?(\d{1,3})\b(?!\.\d)[.):]?|Question:)\s*/;
 const OPTION = /^(?:\(?[a-h]\)|[a-h]\.)(?:\s|$)/i;
 const BULLET = /^[•◦▪●■*–-](?:\s|$)/;
 const ANSWER_BLANK = /(?<=[=?])[\s_]+$/;
@@ -14,7 +14,10 @@ export interface Question {
 export function asQuestion(line: string): Question | null {
   const match = NUMBER.exec(line);
   if (!match) return null;
-  return { number: Number(match[1] ?? match[2] ?? match[3]), text: line.slice(match[0].length) };
+  return {
+    number: Number(match[1] ?? match[2] ?? match[3] ?? 1),
+    text: line.slice(match[0].length),
+  };
 }
 
 export function startsListItem(line: string): boolean {
@@ -69,4 +72,9 @@ function lastAsked(question: string): string {
 export function textToSend(text: string): string {
   const trimmed = text.trim();
   return (findQuestions(trimmed).length === 1 && asQuestion(trimmed)?.text) || trimmed;
+}
+
+/** Whether there is anything to pick: a lone question that is the whole text leaves no choice. */
+export function offersChoice(text: string, questions: readonly FoundQuestion[]): boolean {
+  return questions.some(({ start }) => text.slice(0, start).trim().includes('\n'));
 }

@@ -1,4 +1,10 @@
-import { findQuestions, textToSend, withCorrection } from '@chalkpack/core/scan/questions';
+import {
+  findQuestions,
+  offersChoice,
+  textToSend,
+  withCorrection,
+} from '@chalkpack/core/scan/questions';
+import { plural } from '@chalkpack/core/text/amounts';
 import type { ScanDraft } from '@chalkpack/schemas/records/scan';
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -28,9 +34,9 @@ export function DraftEditor({
   const [part, setPart] = useState(0);
   const text = draft.parts[part] ?? '';
   const questions = useMemo(() => findQuestions(text), [text]);
-  const isWorksheet = questions.length > 1;
+  const isWorksheet = offersChoice(text, questions);
   const [view, setView] = useState(
-    text.trim() === '' ? 'none' : sendTo && isWorksheet ? 'questions' : 'text',
+    text.trim() === '' ? 'none' : sendTo && questions.length > 1 ? 'questions' : 'text',
   );
 
   if (view === 'none') return <NoTextFound draft={draft} onType={() => setView('text')} />;
@@ -40,7 +46,8 @@ export function DraftEditor({
   function sendText(to: Destination): void {
     send(to, textToSend(text));
     // A worksheet stays under "Not saved yet", ready for its next question.
-    if (sendTo && !isWorksheet && draft.parts.length === 1) void dispatch(discardDraft(draft.id));
+    if (sendTo && questions.length <= 1 && draft.parts.length === 1)
+      void dispatch(discardDraft(draft.id));
   }
 
   const sendButton = (to: Destination): ReactNode => (
@@ -78,14 +85,14 @@ export function DraftEditor({
           />
         </Group>
       )}
-      {isWorksheet && (
+      {(isWorksheet || view === 'questions') && (
         <Segments
           label="Show"
           value={view}
           onChange={setView}
           options={[
             { value: 'text', label: 'All the text' },
-            { value: 'questions', label: `${questions.length} questions` },
+            { value: 'questions', label: plural(questions.length, 'question') },
           ]}
         />
       )}

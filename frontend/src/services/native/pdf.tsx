@@ -1,3 +1,4 @@
+import { Refusal } from '@chalkpack/core/refusal';
 import type { OpenPdf } from '@chalkpack/core/scan/pdf';
 import { Asset } from 'expo-asset';
 import { randomUUID } from 'expo-crypto';
@@ -20,6 +21,9 @@ import PdfEngine from './PdfEngine';
 /** Office scanners store their pages in these formats. */
 const DECODERS: Record<string, number> = { 'jbig2.wasm': jbig2, 'openjpeg.wasm': openjpeg };
 
+/** A web view too old for pdf.js never answers at all. */
+const LONGEST_OPENING_MS = 90_000;
+
 let changeEngines: Dispatch<SetStateAction<ReactElement[]>> | undefined;
 
 /** Holds a web view for each open PDF, and so nearly always none. */
@@ -32,25 +36,30 @@ export function PdfHost(): ReactNode {
 }
 
 export const openPdf: OpenPdf = (path, closed) => {
-  const running = new AbortController();
-  const stop = (): void => {
-    running.abort();
-    changeEngines?.((engines) => engines.filter((other) => other !== engine));
-  };
-  const { bridge, pages } = askOverBridge(files, path, running.signal);
+  const { bridge, pages, fail } = askOverBridge(files, path);
+  const giveUp = (): void =>
+    fail(
+      new Refusal(
+        'This phone could not open the PDF. Try a smaller one, or update the phone’s software.',
+      ),
+    );
   const engine = (
     <View key={randomUUID()} aria-hidden style={styles.hidden}>
       <PdfEngine
         {...bridge}
         readDecoder={readDecoder}
         // Left alone, Expo reloads a crashed page, which would then answer the wrong job.
-        dom={{ onRenderProcessGone: stop, onContentProcessDidTerminate: stop }}
+        dom={{ onRenderProcessGone: giveUp, onContentProcessDidTerminate: giveUp }}
       />
     </View>
   );
-  closed.addEventListener('abort', stop);
   changeEngines?.((engines) => [...engines, engine]);
-  return pages;
+  closed.addEventListener('abort', () => {
+    fail(new Error('The PDF was closed.'));
+    changeEngines?.((engines) => engines.filter((other) => other !== engine));
+  });
+  const timer = setTimeout(giveUp, LONGEST_OPENING_MS);
+  return pages.finally(() => clearTimeout(timer));
 };
 
 async function readDecoder(name: string): Promise<string> {

@@ -18,29 +18,32 @@ export interface PdfBridge {
 
 const PIECE_BYTES = 2 ** 19;
 
-/** The app's end. `pages` settles once a web page has taken `bridge` and tried the file. */
-export function askOverBridge(
-  files: Files,
-  path: string,
-  closed: AbortSignal,
-): { bridge: PdfBridge; pages: Promise<PdfPages> } {
-  let hearReply: (reply: Reply) => void;
+interface AppEnd {
+  bridge: PdfBridge;
+  /** Settles once a web page has taken `bridge` and tried the file. */
+  pages: Promise<PdfPages>;
+  /** Ends the job in hand, and every later one. */
+  fail: (error: Error) => void;
+}
+
+export function askOverBridge(files: Files, path: string): AppEnd {
+  let waiting: { resolve: (result: never) => void; reject: (error: Error) => void };
   let giveJob: (job: Job) => void;
+  let failure: Error | undefined;
 
   function ask<Result>(job?: Job): Promise<Result> {
     return new Promise((resolve, reject) => {
-      hearReply = (reply) =>
-        'error' in reply ? reject(new Error(reply.error)) : resolve(reply.result as Result);
-      if (closed.aborted) hangUp();
+      waiting = { resolve, reject };
+      if (failure) reject(failure);
       else if (job) giveJob(job);
     });
   }
-  function hangUp(): void {
-    hearReply({ error: 'The PDF was closed.' });
+  function fail(error: Error): void {
+    waiting.reject((failure ??= error));
   }
-  closed.addEventListener('abort', hangUp);
 
   return {
+    fail,
     bridge: {
       async readPiece(start) {
         const size = (await files.size(path)) ?? 0;
@@ -50,7 +53,8 @@ export function askOverBridge(
       exchange: (reply) =>
         new Promise((resolve) => {
           giveJob = resolve;
-          hearReply(reply);
+          if ('error' in reply) fail(new Error(reply.error));
+          else waiting.resolve(reply.result as never);
         }),
     },
     pages: ask<number>().then((count) => ({

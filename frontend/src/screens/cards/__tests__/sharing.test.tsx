@@ -90,7 +90,7 @@ test('the scanner refuses other codes, takes the first note once, and keeps its 
   await screen.findByText(note.body);
   expect((await stored(services)).notes).toEqual([]);
   await press('Save note');
-  await press('Math');
+  await press('Science');
   await waitFor(async () =>
     expect((await stored(services)).notes).toMatchObject([{ ...note, source: 'qr' }]),
   );

@@ -11,13 +11,13 @@ const files = {
 const copied = (value) => JSON.parse(JSON.stringify(value));
 const overJson = (action) => async (argument) => copied(await action(copied(argument)));
 
-function connect(open, closed = new AbortController().signal) {
-  const { bridge, pages } = askOverBridge(files, 'drafts/a.pdf', closed);
+async function connect(open) {
+  const { bridge, pages, fail } = askOverBridge(files, 'drafts/a.pdf');
   serveOverBridge(
     { readPiece: overJson(bridge.readPiece), exchange: overJson(bridge.exchange) },
     open,
   );
-  return pages;
+  return { ...(await pages), fail };
 }
 
 test('the file goes over whole, and its pages come back one at a time', async () => {
@@ -37,13 +37,9 @@ test('a failure keeps its cause', async () => {
 });
 
 test('closing ends the job in hand, and any later one', async () => {
-  const open = new AbortController();
-  const pdf = await connect(
-    async () => ({ count: 1, textOf: () => new Promise(() => {}) }),
-    open.signal,
-  );
+  const pdf = await connect(async () => ({ count: 1, textOf: () => new Promise(() => {}) }));
   const stuck = pdf.textOf(1);
-  open.abort();
+  pdf.fail(new Error('closed'));
   await expect(stuck).rejects.toThrow('closed');
   await expect(pdf.textOf(1)).rejects.toThrow('closed');
 });

@@ -4,6 +4,7 @@ import { AppState } from 'react-native';
 import { ACTION_TOAST_MS, showToast } from '../components/toast';
 import { syncAlerts } from '../state/alerts';
 import { removeUnusedFiles, sweepAttachments } from '../state/attachmentFiles';
+import { clearSharedBackups } from '../state/backup';
 import { recordCrash } from '../state/crashes';
 import { adoptStrayNotes } from '../state/subjects';
 import { selectTimer, settleTimer } from '../state/timer';
@@ -63,7 +64,7 @@ function useFileCleanup(): void {
   const attachments = useRecords('attachments');
   const seen = useRef(new Set<string>());
   useEffect(() => {
-    void Promise.allSettled([dispatch(sweepAttachments())]);
+    void Promise.allSettled([dispatch(sweepAttachments()), dispatch(clearSharedBackups())]);
   }, [dispatch]);
   useEffect(() => {
     const inUse = new Set(attachments.map(({ localPath }) => localPath));

@@ -5,12 +5,11 @@ import {
   type PlannerItem,
 } from '@chalkpack/schemas/records/study';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation, usePreventRemove, type StaticScreenProps } from '@react-navigation/native';
-import { useEffect, useState, type ReactNode } from 'react';
+import type { StaticScreenProps } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { shallowEqual } from 'react-redux';
 import { Button, IconButton } from '../../components/Button';
-import { DeleteDialog } from '../../components/Dialog';
 import { FormField } from '../../components/FormField';
 import { Group } from '../../components/layout';
 import { Screen } from '../../components/Screen';
@@ -19,6 +18,7 @@ import { useAppDispatch, useRecord } from '../../hooks/store';
 import { useServices } from '../../hooks/useServices';
 import { commit, put } from '../../state/records';
 import { SubjectChip } from '../shared/SubjectChip';
+import { useLeaveGuard } from '../teacher/classes/useLeaveGuard';
 import { AlertPermission } from '../timer/AlertPermission';
 import { DeleteItemDialog, KIND_NAMES } from './DeleteItemDialog';
 import { FieldRow } from './FieldRow';
@@ -33,7 +33,6 @@ const KINDS = [
 /** Edits the item with this id, or makes a new one. */
 export function PlannerItemScreen({ route }: StaticScreenProps<{ id?: string }>): ReactNode {
   const dispatch = useAppDispatch();
-  const navigation = useNavigation();
   const services = useServices();
   const stored = useRecord('plannerItems', route.params.id);
   const [first] = useState(() => stored ?? newTask(services.newId(), services.now()));
@@ -41,14 +40,8 @@ export function PlannerItemScreen({ route }: StaticScreenProps<{ id?: string }>)
   const item = useWatch({ control: form.control }) as PlannerItem;
   // The chosen subject can be deleted in another tab while this form is open.
   const subjectId = useRecord('subjects', item.subjectId)?.id ?? null;
-  const [step, setStep] = useState<'editing' | 'deleting' | 'discarding' | 'leaving'>('editing');
-  const resume = (): void => setStep('editing');
-  const leave = (): void => setStep('leaving');
-
-  usePreventRemove(step !== 'leaving' && !shallowEqual(item, first), () => setStep('discarding'));
-  useEffect(() => {
-    if (step === 'leaving') navigation.goBack();
-  }, [step, navigation]);
+  const [deleting, setDeleting] = useState(false);
+  const { question, leave } = useLeaveGuard(!shallowEqual(item, first));
 
   function change(next: PlannerItem): void {
     form.setValues(next);
@@ -70,7 +63,7 @@ export function PlannerItemScreen({ route }: StaticScreenProps<{ id?: string }>)
       title={`${route.params.id ? 'Edit' : 'New'} ${KIND_NAMES[item.kind]}`}
       actions={
         stored && (
-          <IconButton icon="trash-outline" label="Delete" onPress={() => setStep('deleting')} />
+          <IconButton icon="trash-outline" label="Delete" onPress={() => setDeleting(true)} />
         )
       }
       footer={<Button label="Save" onPress={save} />}
@@ -96,16 +89,8 @@ export function PlannerItemScreen({ route }: StaticScreenProps<{ id?: string }>)
         {timingOf(item) !== 'none' && <ReminderRow item={item} onChange={change} />}
       </Group>
       {item.reminder !== null && <AlertPermission without="Turn them on to get this reminder." />}
-      {step === 'deleting' && <DeleteItemDialog item={first} onClose={resume} onDeleted={leave} />}
-      {step === 'discarding' && (
-        <DeleteDialog
-          title="Leave without saving?"
-          message="What you changed here will be lost."
-          label="Discard"
-          onClose={resume}
-          onDelete={leave}
-        />
-      )}
+      {deleting && <DeleteItemDialog item={first} onClose={() => setDeleting(false)} onDeleted={leave} />}
+      {question}
     </Screen>
   );
 }

@@ -17,19 +17,14 @@ interface AttachmentFile {
 /** Undefined while it is being looked for, and null when it is not there. */
 export function useAttachmentFile(attachment: Attachment): AttachmentFile | null | undefined {
   const { localPath, kind } = attachment;
-  const { files, shareFile } = useServices();
+  const { files, shareStoredFile } = useServices();
   const [file, setFile] = useState<AttachmentFile | null>();
   useEffect(() => {
-    const share = async (): Promise<void> =>
-      shareFile({
-        name: localPath.split('/').pop()!,
-        mimeType: ATTACHMENT_KINDS[kind].mimeType,
-        bytes: await files.read(localPath),
-      });
+    const share = (): Promise<void> => shareStoredFile(localPath, ATTACHMENT_KINDS[kind].mimeType);
     Promise.all([files.size(localPath), files.uri(localPath)]).then(
       ([size, uri]) => setFile(size === null ? null : { uri, size, share }),
       () => setFile(null),
     );
-  }, [files, shareFile, localPath, kind]);
+  }, [files, shareStoredFile, localPath, kind]);
   return file;
 }

@@ -1,5 +1,6 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { AppState } from 'react-native';
+import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { useAppDispatch } from '../../hooks/store';
 import { useServices } from '../../hooks/useServices';
@@ -8,7 +9,7 @@ import { syncAlerts } from '../../state/alerts';
 /** Mounted once an alert is needed. It asks for notifications, and says so if they are off. */
 export function AlertPermission({ without }: { without: string }): ReactNode {
   const dispatch = useAppDispatch();
-  const { alerts, openSystemSettings } = useServices();
+  const { alerts, openAlarmSettings, openSystemSettings } = useServices();
   const [allowed, setAllowed] = useState(true);
 
   useEffect(() => {
@@ -21,7 +22,9 @@ export function AlertPermission({ without }: { without: string }): ReactNode {
     return () => watch.remove();
   }, [alerts, dispatch]);
 
-  if (allowed) return null;
+  if (allowed) {
+    return openAlarmSettings && <Button kind="plain" label="Ringing late? Allow alarms" onPress={openAlarmSettings} />;
+  }
   return (
     <Notice
       message="Notifications are off."

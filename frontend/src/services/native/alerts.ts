@@ -1,9 +1,11 @@
 import * as Notifications from 'expo-notifications';
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import type { AlertServices } from '../alerts';
 
 const CHANNEL = 'study';
 const LAST_SAVE_MS = 1000;
+/** Android 14 is the first to deny exact alarms by default. */
+const ALARMS_NEED_ALLOWING = Platform.OS === 'android' && Platform.Version >= 34;
 
 // Without a handler, nothing is shown while the app is in front.
 Notifications.setNotificationHandler({
@@ -46,6 +48,9 @@ export const alertServices: AlertServices = {
     },
     cancel: Notifications.cancelScheduledNotificationAsync,
   },
+  openAlarmSettings: ALARMS_NEED_ALLOWING
+    ? () => Linking.sendIntent('android.settings.REQUEST_SCHEDULE_EXACT_ALARM')
+    : undefined,
   watchErrors(listener) {
     const usual = ErrorUtils.getGlobalHandler();
     ErrorUtils.setGlobalHandler((error, isFatal) => {

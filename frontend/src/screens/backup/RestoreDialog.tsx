@@ -1,0 +1,78 @@
+import { explain } from '@chalkpack/core/refusal';
+import { plural } from '@chalkpack/core/text/amounts';
+import { format } from 'date-fns/format';
+import { useState, type ReactNode } from 'react';
+import { Dialog } from '../../components/Dialog';
+import { Group } from '../../components/layout';
+import { Notice } from '../../components/Notice';
+import { Row } from '../../components/Row';
+import { Text } from '../../components/Text';
+import { showToast } from '../../components/toast';
+import { Unavailable } from '../../components/Touchable';
+import { useAppDispatch, useAppSelector } from '../../hooks/store';
+import { restoreBackup, type CheckedBackup, type UserRecords } from '../../state/backup';
+
+/** The collections that people would know a backup by. */
+const COUNTED: [keyof UserRecords, one: string, many?: string][] = [
+  ['subjects', 'subject'],
+  ['notes', 'note'],
+  ['attachments', 'attached file'],
+  ['plannerItems', 'planner item'],
+  ['askEntries', 'question'],
+  ['starredWords', 'starred word'],
+  ['shareCards', 'card'],
+  ['classes', 'class', 'classes'],
+  ['students', 'student'],
+  ['registers', 'day of attendance', 'days of attendance'],
+  ['lessonPlans', 'lesson plan'],
+];
+
+function summary(records: UserRecords): string {
+  const counts = COUNTED.filter(([name]) => name === 'notes' || records[name].length > 0);
+  return counts.map(([name, one, many]) => plural(records[name].length, one, many)).join(', ');
+}
+
+interface Props {
+  backup: CheckedBackup;
+  onClose: () => void;
+}
+
+export function RestoreDialog({ backup, onClose }: Props): ReactNode {
+  const dispatch = useAppDispatch();
+  const [here] = useState(useAppSelector(({ records }) => summary(records)));
+  const [restoring, setRestoring] = useState(false);
+  const [problem, setProblem] = useState<string | null>(null);
+
+  async function restore(): Promise<void> {
+    setRestoring(true);
+    setProblem(null);
+    try {
+      await dispatch(restoreBackup(backup));
+      onClose();
+      showToast('Your backup is restored');
+    } catch (error) {
+      setProblem(explain(error));
+      setRestoring(false);
+    }
+  }
+
+  return (
+    <Unavailable value={restoring}>
+      <Dialog
+        title="Restore this backup?"
+        onClose={() => restoring || onClose()}
+        action={{ label: restoring ? 'Restoring…' : 'Restore', danger: true, onPress: restore }}
+      >
+        <Text tone="soft">Made on {format(backup.createdAt, "MMM d, yyyy 'at' h:mm aaa")}.</Text>
+        <Group>
+          <Row title="In the backup" detail={summary(backup.records)} />
+          <Row title="On this phone now" detail={here} />
+        </Group>
+        <Text>
+          All your work and settings on this phone will be replaced. You cannot undo this.
+        </Text>
+        {problem && <Notice kind="error" message="Nothing was changed." detail={problem} />}
+      </Dialog>
+    </Unavailable>
+  );
+}

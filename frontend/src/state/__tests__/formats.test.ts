@@ -1,0 +1,32 @@
+import { COLLECTION_NAMES, userCollections } from '@chalkpack/schemas/records/collections';
+import { formatFolder, openPhoneInFormat } from '@chalkpack/test/fixtures/study/formats';
+import { openPhone } from '@chalkpack/test/fixtures/study/phone';
+import { readFileSync } from 'node:fs';
+import { formatVersion } from '../saving/format';
+
+const VERSIONS = Array.from({ length: formatVersion() }, (_, index) => index + 1);
+
+async function restoredFrom(version) {
+  const phone = await openPhone();
+  await phone.restore(readFileSync(`${formatFolder(version)}/backup.zip`));
+  return phone;
+}
+
+test.each(VERSIONS)('a records file in format %i opens with nothing set aside', async (version) => {
+  const phone = await openPhoneInFormat(version);
+  await phone.saved();
+  expect(phone.services.disk.records.all('SELECT * FROM set_aside')).toEqual([]);
+  expect(phone.records().notes).toMatchObject([{ title: 'Leaves 🌿' }]);
+});
+
+test.each(VERSIONS)('a backup in format %i restores, with its file', async (version) => {
+  const phone = await restoredFrom(version);
+  const bytes = await phone.services.files.read(phone.records().attachments[0].localPath);
+  expect(Buffer.from(bytes).toString()).toBe('Leaves take in CO₂.');
+});
+
+test('the newest fixtures hold a record of every collection', async () => {
+  const emptyIn = (phone, names) => names.filter((name) => phone.records()[name].length === 0);
+  expect(emptyIn(await openPhoneInFormat(formatVersion()), COLLECTION_NAMES)).toEqual([]);
+  expect(emptyIn(await restoredFrom(formatVersion()), Object.keys(userCollections))).toEqual([]);
+});

@@ -1,8 +1,6 @@
-import { openBuilder } from '@chalkpack/pack/sqlite';
 import { GRADE_BANDS } from '@chalkpack/schemas/school';
 import { fakeLibrary } from '@chalkpack/test/fakes/library';
 import { seededRandom } from '@chalkpack/test/fakes/random';
-import { addSampleWords } from '@chalkpack/test/fakes/words';
 import { getPassage } from '../../library/passage';
 import { dealIdioms } from '../idiomQuestions';
 import { echoes } from '../quiz/clue';
@@ -40,12 +38,7 @@ const SPANISH = lessonFile('languages', 'College Spanish', [
   'Never is "nunca".',
 ]);
 
-let db;
-beforeAll(() => {
-  const builder = openBuilder();
-  addSampleWords(builder);
-  db = fakeLibrary([ARTS, SPANISH], builder);
-});
+const db = fakeLibrary([ARTS, SPANISH]);
 
 async function quizzes(subject, band = 'college') {
   const dealt = Array.from({ length: 12 }, (_, seed) =>

@@ -1,5 +1,6 @@
+import { stemmer } from 'stemmer';
 import type { Passage } from '../../library/passage';
-import { termsOf } from '../../library/terms';
+import { isSmall, wordsOf } from '../../library/terms';
 
 /** One fact of a lesson, as a question that has no choices yet. */
 export interface Clue {
@@ -15,12 +16,9 @@ export interface Clue {
 
 export const ARTICLE = /^(An?|The) /;
 
-const EMPTY_WORDS =
-  /\b(a|an|and|are|as|at|be|by|can|for|from|has|have|how|i|in|into|is|it|its|of|on|or|such|that|the|their|they|to|was|were|what|when|where|which|who|whose|with|you|your)\b/gi;
-
 /** The stems of the words that carry a text's meaning. */
 export function keyTerms(text: string): string[] {
-  return termsOf(text.replace(EMPTY_WORDS, ' '));
+  return wordsOf(text).flatMap((word) => (isSmall(word) ? [] : stemmer(word)));
 }
 
 function holds(word: string, part: string): boolean {

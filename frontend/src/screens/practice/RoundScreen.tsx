@@ -8,7 +8,7 @@ import { Placeholder } from '../../components/Progress';
 import { Screen } from '../../components/Screen';
 import { ACTIVITIES, type ActivityId } from '../../tools/registry';
 import { NeedsPack } from '../shared/NeedsPack';
-import { DoubleTapShield } from './DoubleTapShield';
+import { DoubleTapShield } from '../../tools/parts/DoubleTapShield';
 import { RoundStatus } from './RoundStatus';
 import { Summary } from './Summary';
 import { useRound } from './useRound';

@@ -16,7 +16,7 @@ import type { Recap } from '../../tools/activity';
 import { Announced } from '../../tools/parts/Announced';
 import { Pop } from '../../tools/parts/Pop';
 import { ACTIVITIES, type ActivityId } from '../../tools/registry';
-import { DoubleTapShield } from './DoubleTapShield';
+import { DoubleTapShield } from '../../tools/parts/DoubleTapShield';
 import { useReadMore } from './useReadMore';
 import { useReviewBadge } from './useReviewBadge';
 
@@ -103,7 +103,6 @@ function RecapRow({ recap, right }: { recap: Recap; right: boolean }): ReactNode
       {...(typeof answer === 'number'
         ? { title: `${prompt} = ${answer}` }
         : { title: shorter, detail: longer })}
-      detailLines={4}
       leading={
         <Icon name={right ? 'checkmark-circle' : 'bulb'} tone={right ? 'good' : 'caution'} />
       }

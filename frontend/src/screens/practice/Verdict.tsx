@@ -9,7 +9,7 @@ import { space } from '../../theme/measures';
 import type { Recap } from '../../tools/activity';
 import { Announced } from '../../tools/parts/Announced';
 import { Pop } from '../../tools/parts/Pop';
-import { DoubleTapShield } from './DoubleTapShield';
+import { DoubleTapShield } from '../../tools/parts/DoubleTapShield';
 import { useReadMore } from './useReadMore';
 
 const CHEERS = ['That’s right!', 'Yes!', 'Nice one!', 'You got it!', 'Spot on!', 'Well done!'];

@@ -51,10 +51,11 @@ export function KeyRow({ children }: { children: ReactNode }): ReactNode {
 const styles = StyleSheet.create({
   key: {
     flex: 1,
-    minHeight: touch.add,
+    minHeight: touch.min,
+    userSelect: 'none',
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: corner.lg,
   },
-  row: { flexDirection: 'row', justifyContent: 'center', gap: space.sm },
+  row: { flexGrow: 1, flexDirection: 'row', justifyContent: 'center', gap: space.sm },
 });

@@ -1,6 +1,7 @@
 import type { Operation } from '@chalkpack/schemas/records/practice';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { touch } from '../../theme/measures';
 import { Key, KeyRow } from './Key';
 
 const NAMES = { '+': 'Add', '−': 'Subtract', '×': 'Multiply', '÷': 'Divide' };
@@ -13,7 +14,7 @@ interface Props {
 
 export function OperationKeys({ operations, value, onChange }: Props): ReactNode {
   return (
-    <View role="radiogroup" aria-label="Operation">
+    <View role="radiogroup" aria-label="Operation" style={{ height: touch.add }}>
       <KeyRow>
         {operations.map((op) => (
           <Key

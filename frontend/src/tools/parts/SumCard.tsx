@@ -105,5 +105,5 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderRadius: corner.lg,
   },
-  keypad: { gap: space.sm },
+  keypad: { flexGrow: 1, maxHeight: 280, gap: space.sm },
 });

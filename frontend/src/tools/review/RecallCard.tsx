@@ -5,6 +5,7 @@ import { Panel, Wrap } from '../../components/layout';
 import { Text } from '../../components/Text';
 import type { CardProps } from '../activity';
 import { Announced } from '../parts/Announced';
+import { DoubleTapShield } from '../parts/DoubleTapShield';
 import { Prompt } from '../parts/Prompt';
 import { Stage } from '../parts/Stage';
 
@@ -34,6 +35,7 @@ export function RecallCard({ item, onAnswer, onNext }: CardProps<Recall>): React
           <Wrap>
             <Button grow kind="tonal" icon="refresh" label="Not yet" onPress={() => mark(false)} />
             <Button grow icon="checkmark" label="I knew it" onPress={() => mark(true)} />
+            <DoubleTapShield />
           </Wrap>
         </>
       ) : (

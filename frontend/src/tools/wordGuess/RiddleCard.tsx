@@ -83,5 +83,5 @@ export function RiddleCard({ item, right, onAnswer }: CardProps<Riddle>): ReactN
 
 const styles = StyleSheet.create({
   tiles: { justifyContent: 'center', alignSelf: 'center', maxWidth: 320 },
-  tile: { flexGrow: 0, minWidth: 51 },
+  tile: { flexGrow: 0, minWidth: 51, height: 56 },
 });

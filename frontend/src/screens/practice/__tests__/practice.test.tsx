@@ -1,6 +1,4 @@
-import { openBuilder } from '@chalkpack/pack/sqlite';
 import { fakeLibrary } from '@chalkpack/test/fakes/library';
-import { addSampleWords } from '@chalkpack/test/fakes/words';
 import { renderApp, stored } from '@chalkpack/test/renderApp';
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { commit, put } from '../../../state/records';
@@ -48,9 +46,7 @@ test('number drills save each answer, even when the round is left early', async 
 });
 
 test('Make 24 and Word Guess can be won, and a missed quiz question joins review', async () => {
-  const words = openBuilder();
-  addSampleWords(words);
-  const pack = fakeLibrary([], words);
+  const pack = fakeLibrary();
   await renderApp({ settings, pack });
 
   await tap('Practice', 'Make 24', 'Start', 'Add');

@@ -1,3 +1,4 @@
+import { answerNote } from '@chalkpack/core/cite/answerNote';
 import { sumQuestion } from '@chalkpack/core/practice/facts';
 import { dealReview, dueOn, whenDue } from '@chalkpack/core/practice/review/queue';
 import { fakeServices } from '@chalkpack/test/fakes/services';
@@ -30,7 +31,7 @@ async function open() {
 test('stars, saved answers and misses form one queue, and leave it with their source', async () => {
   const { store, dispatch, items, star } = await open();
   const subjectId = store.getState().records.subjects[0].id;
-  const body = 'Drops fall from clouds.\n\nSources\n1. Rain';
+  const { body } = answerNote({ answer: 'Drops fall from clouds.', sources: [] });
   const word = star('brave');
   const [note] = dispatch(
     saveAsNotes(subjectId, { title: 'What is rain?', body, source: 'answer' }),

@@ -10,5 +10,7 @@ export function DoubleTapShield(): ReactNode {
     const timer = setTimeout(() => setUp(false), DOUBLE_TAP_MS);
     return () => clearTimeout(timer);
   }, []);
-  return up && <View collapsable={false} style={StyleSheet.absoluteFill} />;
+  return up && <View collapsable={false} style={[StyleSheet.absoluteFill, styles.shield]} />;
 }
+
+const styles = StyleSheet.create({ shield: { zIndex: 1, userSelect: 'none' } });

@@ -31,7 +31,7 @@ export function WordCreditsScreen(): ReactNode {
             />
             {open === name && (
               <Text size="small" selectable>
-                {text}
+                {unwrapped(text)}
               </Text>
             )}
           </Panel>
@@ -39,4 +39,12 @@ export function WordCreditsScreen(): ReactNode {
       </NeedsWords>
     </Screen>
   );
+}
+
+/** Licence files break their lines for a wide page. */
+function unwrapped(text: string): string {
+  return text
+    .split(/\n\s*\n/)
+    .map((paragraph) => paragraph.replace(/\s+/g, ' ').trim())
+    .join('\n\n');
 }

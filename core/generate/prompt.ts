@@ -3,9 +3,9 @@ import type { SourcePassage } from '@chalkpack/schemas/answer';
 import type { GradeBand } from '@chalkpack/schemas/school';
 import type { ChatMessage } from './model';
 
-/** One quoted line, with chat markers such as `<|im_end|>` and `[INST]` broken so that they are only text. */
+/** One line, with chat markers such as `<|im_end|>` and `[INST]` broken so that they are only text. */
 function asData(text: string): string {
-  return JSON.stringify(text.replace(/\s+/g, ' ').replace(/<(?=[^\s\d=])|\[(?=\/?\w{3})/g, '$& '));
+  return text.replace(/\s+/g, ' ').replace(/<(?=[^\s\d=])|\[(?=\/?\w{3})/g, '$& ');
 }
 
 /** The fixed words come first, since an engine does not read again what the last prompt began with. */
@@ -14,7 +14,7 @@ export function buildPrompt(
   band: GradeBand,
   passages: readonly SourcePassage[],
 ): ChatMessage[] {
-  const asked = `Question: ${asData(question)}`;
+  const asked = `Question: ${JSON.stringify(asData(question))}`;
   if (passages.length === 0) {
     const rules = prompts.withoutNotes.replace('{refusal}', prompts.refusal);
     return [
@@ -22,10 +22,11 @@ export function buildPrompt(
       { role: 'user', content: asked },
     ];
   }
-  const notes = passages.map(({ body }) => asData(body)).join('\n');
+  // Notes are not quoted, because a small model copies the quotes and escapes into its answer.
+  const notes = passages.map(({ body }) => `Notes: ${asData(body)}`);
   return [
     { role: 'system', content: `${prompts.fromNotes} ${prompts.bands[band]}` },
-    { role: 'user', content: `${asked}\nNotes: ${notes}` },
+    { role: 'user', content: [asked, ...notes].join('\n') },
   ];
 }
 

@@ -22,7 +22,7 @@ type WordList = Exclude<keyof typeof vocabulary, 'alike' | 'numbers'>;
 type Lexicon = Record<WordList, Set<string>> & Record<'alike' | 'numbers', Map<string, string>>;
 
 const PIECE =
-  /(?<![\p{L}\p{N})])[-−]?\d+(?:[.,/:]\d+)*(?:st|nd|rd|th)?|\d+|\p{L}[\p{L}\p{M}\p{N}]*|[,;:()—]|[^\s\p{P}`]|[%/]|(?<= )[-*](?= )/gu;
+  /(?<![\p{L}\p{N})])[-−]?\d+(?:[.,/:]\d+)*(?:st|nd|rd|th)?|\d+|\p{L}[\p{L}\p{M}\p{N}]*|[,;:()—]|[^\s\p{P}`]|[%/\\#{}]|(?<= )[-*](?= )/gu;
 
 let lexicon: Lexicon | undefined;
 

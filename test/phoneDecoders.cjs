@@ -2,6 +2,5 @@
 // A phone has no Buffer, so the library is loaded without one, and runs as it does there.
 const { Buffer } = globalThis;
 globalThis.Buffer = undefined;
-// eslint-disable-next-line @typescript-eslint/no-require-imports -- An import would be hoisted.
 require('@exodus/bytes/encoding-lite.js');
 globalThis.Buffer = Buffer;

@@ -2,9 +2,16 @@ import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import typescript from 'typescript-eslint';
 
+const message = 'Hermes, which runs the app on phones, lacks this.';
+
 const notInHermes = [
-  { property: 'toSorted' },
-  { property: 'toBase64' },
+  ...['toSorted', 'toBase64', 'toHex', 'transfer', 'getOrInsert', 'throwIfAborted'].map(
+    (property) => ({ property }),
+  ),
+  { object: 'signal', property: 'reason' },
+  { object: 'Array', property: 'fromAsync' },
+  { object: 'Math', property: 'sumPrecise' },
+  { object: 'Uint8Array', property: 'fromHex' },
   { object: 'Object', property: 'groupBy' },
   { object: 'Map', property: 'groupBy' },
   { object: 'Uint8Array', property: 'fromBase64' },
@@ -12,7 +19,28 @@ const notInHermes = [
     object: 'Intl',
     property,
   })),
-].map((use) => ({ ...use, message: 'Hermes, which runs the app on phones, lacks this.' }));
+].map((use) => ({ ...use, message }));
+
+const globalsNotInHermes = [
+  'Atomics',
+  'Buffer',
+  'crypto',
+  'DOMParser',
+  'FinalizationRegistry',
+  'Iterator',
+  'localStorage',
+  'SharedArrayBuffer',
+  'WebAssembly',
+  'Worker',
+].map((name) => ({ name, message }));
+
+const ITERATOR_HELPER =
+  'MemberExpression[property.name=/^(drop|every|filter|find|flatMap|forEach|map|reduce|some|take|toArray)$/]';
+const syntaxNotInHermes = [
+  `${ITERATOR_HELPER}[object.callee.property.name=/^(entries|keys|values)$/][object.arguments.length=0]`,
+  `${ITERATOR_HELPER}[object.callee.property.name='matchAll']`,
+  'Literal[regex.flags=/v/]',
+].map((selector) => ({ selector, message }));
 
 export default defineConfig(
   globalIgnores([
@@ -52,7 +80,24 @@ export default defineConfig(
   {
     files: ['{core,frontend,schemas}/**/*.{ts,tsx}'],
     ignores: ['**/__tests__/**'],
-    rules: { 'no-restricted-properties': ['error', ...notInHermes], 'no-eval': 'error' },
+    rules: {
+      'no-eval': 'error',
+      'no-restricted-globals': ['error', ...globalsNotInHermes],
+      'no-restricted-properties': ['error', ...notInHermes],
+      'no-restricted-syntax': ['error', ...syntaxNotInHermes],
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            {
+              group: ['fflate'],
+              importNamePattern: '^(Async.*|(de)?compress|(de|in)flate|g?(un)?zip|(un)?zlib)$',
+              message: 'This starts a Worker, which phones lack.',
+            },
+          ],
+        },
+      ],
+    },
   },
   {
     files: ['frontend/src/{components,screens,tools}/**/*.{ts,tsx}'],
@@ -60,6 +105,7 @@ export default defineConfig(
     rules: {
       'no-restricted-syntax': [
         'error',
+        ...syntaxNotInHermes,
         { selector: 'Literal[value=/^#[0-9a-f]{3,8}$/i]', message: 'Take colours from the theme.' },
       ],
     },

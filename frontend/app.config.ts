@@ -8,6 +8,27 @@ const microphonePermission =
 const photosPermission =
   'Chalkpack reads the text in a picture that you choose. It stays on this phone.';
 
+/** expo-notifications brings these, to put a number on the icon. We never do. */
+const BADGE_PERMISSIONS = [
+  'android.permission.READ_APP_BADGE',
+  'com.anddoes.launcher.permission.UPDATE_COUNT',
+  'com.htc.launcher.permission.READ_SETTINGS',
+  'com.htc.launcher.permission.UPDATE_SHORTCUT',
+  'com.huawei.android.launcher.permission.CHANGE_BADGE',
+  'com.huawei.android.launcher.permission.READ_SETTINGS',
+  'com.huawei.android.launcher.permission.WRITE_SETTINGS',
+  'com.majeur.launcher.permission.UPDATE_BADGE',
+  'com.oppo.launcher.permission.READ_SETTINGS',
+  'com.oppo.launcher.permission.WRITE_SETTINGS',
+  'com.sec.android.provider.badge.permission.READ',
+  'com.sec.android.provider.badge.permission.WRITE',
+  'com.sonyericsson.home.permission.BROADCAST_BADGE',
+  'com.sonymobile.home.permission.PROVIDER_INSERT_BADGE',
+  'com.vivo.notification.permission.BADGE_ICON',
+  'me.everything.badger.permission.BADGE_COUNT_READ',
+  'me.everything.badger.permission.BADGE_COUNT_WRITE',
+];
+
 export default function appConfig(): ExpoConfig {
   const backend = URL.parse(process.env.EXPO_PUBLIC_BACKEND_URL ?? '');
   if (!backend || !/^https?:$/.test(backend.protocol)) {
@@ -54,11 +75,13 @@ export default function appConfig(): ExpoConfig {
         'android.permission.SYSTEM_ALERT_WINDOW',
         'com.google.android.c2dm.permission.RECEIVE',
         'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
+        ...BADGE_PERMISSIONS,
       ],
     },
     plugins: [
       // Listed first so that it runs last, after the others have added what it removes.
       './plugins/withPrivacy.cjs',
+      './plugins/withEveryPhone.cjs',
       ['expo-build-properties', { android: { usesCleartextTraffic: cleartext } }],
       [
         'expo-splash-screen',

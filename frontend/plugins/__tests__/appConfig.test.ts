@@ -60,6 +60,13 @@ describe('with an https backend', () => {
     expect(ios.entitlements).not.toHaveProperty('aps-environment');
   });
 
+  test('math is never mirrored, and no camera or microphone is required', () => {
+    expect(application.$['android:supportsRtl']).toBe('false');
+    expect(manifest['uses-feature'].map(({ $ }) => $['android:required'])).toEqual(
+      Array(3).fill('false'),
+    );
+  });
+
   test('cloud backup and cleartext are off', () => {
     expect(application.$).toMatchObject({
       'android:allowBackup': 'false',

@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { corner, MOTION_MS, space } from '../theme/measures';
 import { useLook } from '../theme/theme';
 import { Button } from './Button';
 import { Icon } from './Icon';
+import { AboveKeyboard } from './keyboard';
 import { Group, Wrap } from './layout';
 import { Row, type RowProps } from './Row';
 import { Text } from './Text';
@@ -30,6 +32,8 @@ export function Dialog({
 }: DialogProps): ReactNode {
   const { colors } = useLook();
   const duration = useReducedMotion() ? 1 : MOTION_MS;
+  const { top, bottom } = useSafeAreaInsets();
+  const marginVertical = Math.max(space.huge, top + space.sm, bottom + space.sm);
   return (
     <Modal
       isVisible
@@ -40,9 +44,9 @@ export function Dialog({
       backdropOpacity={0.55}
       onBackdropPress={onClose}
       onBackButtonPress={onClose}
-      style={styles.modal}
+      style={[styles.modal, { marginVertical }]}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.centre}>
+      <AboveKeyboard style={styles.centre}>
         <View style={[styles.box, { backgroundColor: colors.page, borderColor: colors.line }]}>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             <Text role="heading" aria-level={2} size="heading">
@@ -62,7 +66,7 @@ export function Dialog({
             </Wrap>
           </ScrollView>
         </View>
-      </KeyboardAvoidingView>
+      </AboveKeyboard>
     </Modal>
   );
 }
@@ -124,7 +128,7 @@ export function ChoiceDialog({ choices, children, ...dialog }: ChoiceProps): Rea
 }
 
 const styles = StyleSheet.create({
-  modal: { marginHorizontal: space.lg, marginVertical: space.huge },
+  modal: { marginHorizontal: space.lg },
   centre: { flex: 1, alignItems: 'center', justifyContent: 'center', pointerEvents: 'box-none' },
   box: {
     width: '100%',

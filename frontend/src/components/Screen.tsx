@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { createContext, type ReactNode, type Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN_WIDTH, space, touch } from '../theme/measures';
 import { useLook, useTextZoom } from '../theme/theme';
 import { IconButton } from './Button';
+import { AboveKeyboard } from './keyboard';
 import { Text } from './Text';
 import type { OnPress } from './Touchable';
 
@@ -48,7 +49,7 @@ export function Screen(props: Props): ReactNode {
   );
   return (
     <View style={[styles.fill, frame]}>
-      <KeyboardAvoidingView behavior="padding" style={styles.column}>
+      <AboveKeyboard style={styles.column}>
         {kind === 'pushed' && <TitleBar {...props} />}
         <View style={styles.fill}>
           {scroll ? (
@@ -68,7 +69,7 @@ export function Screen(props: Props): ReactNode {
           {add && <IconButton kind="primary" icon="add" {...add} style={styles.add} />}
         </View>
         {!!footer && <View style={styles.footer}>{footer}</View>}
-      </KeyboardAvoidingView>
+      </AboveKeyboard>
     </View>
   );
 }

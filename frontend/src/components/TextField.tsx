@@ -5,6 +5,7 @@ import { corner, space, touch } from '../theme/measures';
 import { useLook, useTextZoom } from '../theme/theme';
 import { typeStyle, type TextSize } from '../theme/type';
 import { IconButton } from './Button';
+import { keepHyphens } from './hyphens';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Unavailable } from './Touchable';
@@ -46,6 +47,7 @@ export function TextField(props: TextFieldProps): ReactNode {
   const [focused, setFocused] = useState(false);
   const unavailable = use(Unavailable);
   const lineHeight = typeStyle(size, useTextZoom()).lineHeight!;
+  const multiline = input.multiline ?? growTo !== undefined;
   const borderColor = error ? colors.bad : focused ? colors.accent : colors.edge;
   return (
     <View style={[styles.field, fill && styles.fill, unavailable && styles.grey]}>
@@ -76,13 +78,14 @@ export function TextField(props: TextFieldProps): ReactNode {
               </Text>
             )}
             <TextInput
-              multiline={growTo !== undefined}
+              multiline={multiline}
               aria-label={label}
               placeholderTextColor={colors.soft}
               keyboardAppearance={dark ? 'dark' : 'light'}
-              textAlignVertical={input.multiline || growTo ? 'top' : 'center'}
+              textAlignVertical={multiline ? 'top' : 'center'}
               {...input}
               {...(unavailable && { readOnly: true, 'aria-disabled': true })}
+              onChangeText={(text) => input.onChangeText?.(keepHyphens(input.value ?? '', text))}
               onFocus={(event) => {
                 setFocused(true);
                 input.onFocus?.(event);
@@ -95,6 +98,8 @@ export function TextField(props: TextFieldProps): ReactNode {
                 styles.input,
                 typeStyle(size, textScale),
                 { color: colors.text },
+                // iOS puts all of a field's extra line height above the text.
+                !multiline && { lineHeight: undefined },
                 growTo !== undefined && StyleSheet.absoluteFill,
                 input.style,
               ]}

@@ -5,6 +5,7 @@ import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-to
 import { corner, space, touch } from '../theme/measures';
 import { useLook } from '../theme/theme';
 import { Button } from './Button';
+import { useKeyboard } from './keyboard';
 import { Text } from './Text';
 
 interface ToastAction {
@@ -59,11 +60,16 @@ const config: ToastConfig = { success: (params) => <Bubble {...params} /> };
 
 /** High enough to clear the tab bar and a screen's main button. */
 const CLEARANCE = 148;
+/** The keyboard covers the tab bar, which leaves the button. */
+const KEYBOARD_CLEARANCE = 84;
 
 export function ToastHost(): ReactNode {
   const { bottom } = useSafeAreaInsets();
+  // The library follows the keyboard on iOS only.
+  const keyboard = useKeyboard();
+  const clearance = Math.max(CLEARANCE, (keyboard?.height ?? 0) + KEYBOARD_CLEARANCE);
   return (
-    <Toast config={config} position="bottom" bottomOffset={bottom + CLEARANCE} swipeable={false} />
+    <Toast config={config} position="bottom" bottomOffset={bottom + clearance} swipeable={false} />
   );
 }
 

@@ -1,6 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
-import { useMemo, type ReactNode } from 'react';
-import { useColorScheme } from 'react-native';
+import { useEffect, useMemo, type ReactNode } from 'react';
+import { Appearance, Platform, useColorScheme } from 'react-native';
 import { darkPalette, lightPalette } from './palettes';
 import { LookContext } from './theme';
 
@@ -17,6 +17,11 @@ export function LookProvider({ theme = 'system', textScale = 1, children }: Prop
     () => ({ colors: dark ? darkPalette : lightPalette, dark, textScale }),
     [dark, textScale],
   );
+  useEffect(() => {
+    // On iOS a picker or a keyboard is told its theme. Android's take the whole app's.
+    if (Platform.OS === 'android')
+      Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme);
+  }, [theme]);
   return (
     <LookContext value={look}>
       <StatusBar style={dark ? 'light' : 'dark'} />

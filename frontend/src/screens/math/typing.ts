@@ -8,6 +8,8 @@ export const AS_TYPED = {
   autoComplete: 'off',
   autoCorrect: false,
   spellCheck: false,
+  // The only way to turn off the curly quotes and long dashes of iOS.
+  keyboardType: Platform.select({ ios: 'ascii-capable' } as const),
 } satisfies TextInputProps;
 
 /** Digits are on show, with the signs of −2, 3/4 and 3e8 in reach, which a number pad lacks. */

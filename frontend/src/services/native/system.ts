@@ -9,7 +9,7 @@ import { shareAsync } from 'expo-sharing';
 import { openBrowserAsync } from 'expo-web-browser';
 import { Linking, Share } from 'react-native';
 import type { SystemServices } from '../services';
-import { fileAt, readPart } from './files';
+import { fileAt, readPart, readWhole, writeWhole } from './files';
 
 const SHARED = 'Shared';
 
@@ -21,6 +21,12 @@ export function clearCachedCopies(): void {
   }
 }
 
+/** llama.rn has no 32-bit build, so such a phone has no memory that a model could use. */
+function memoryForModel(): number | null {
+  const is32Bit = Device.supportedCpuArchitectures?.every((abi) => /^(armeabi|x86$)/.test(abi));
+  return is32Bit ? 0 : Device.totalMemory;
+}
+
 export const systemServices: SystemServices = {
   sha256: (bytes) => digest(CryptoDigestAlgorithm.SHA256, bytes as Uint8Array<ArrayBuffer>),
   newId: randomUUID,
@@ -30,7 +36,7 @@ export const systemServices: SystemServices = {
     model: Device.modelName ?? 'Unknown phone',
     system: `${Device.osName} ${Device.osVersion}`,
     appVersion: Constants.expoConfig?.version ?? '',
-    totalMemory: Device.totalMemory,
+    totalMemory: memoryForModel(),
   },
   async pickFile() {
     // Android gives one kind of file several types, and a filter would grey some out.
@@ -41,14 +47,14 @@ export const systemServices: SystemServices = {
       name: asset.name,
       size: file.size,
       uri: asset.uri,
-      read: () => file.bytes(),
+      read: async () => readWhole(file),
       readPart: async (range) => readPart(file, range),
     };
   },
   async shareFile({ name, mimeType, bytes }) {
     const file = new File(Paths.cache, SHARED, name);
     file.create({ intermediates: true, overwrite: true });
-    file.write(bytes);
+    writeWhole(file, bytes);
     await shareAsync(file.uri, { mimeType });
   },
   shareStoredFile: (path, mimeType) => shareAsync(fileAt(path).uri, { mimeType }),

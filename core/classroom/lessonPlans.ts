@@ -1,7 +1,7 @@
 import { NOTE_TITLE_LIMIT } from '@chalkpack/schemas/records/notes';
 import type { LessonPlan } from '@chalkpack/schemas/records/teacher';
 import { headline } from '../text/cut';
-import { dayLabel } from './days';
+import { dayLabel } from '../text/days';
 
 const UNTITLED = 'Untitled lesson';
 

@@ -1,6 +1,7 @@
 import type { PlannerItem } from '@chalkpack/schemas/records/study';
 import { max } from 'date-fns/max';
-import { dayOf, isPast, momentOf } from './times';
+import { dayOf } from '../text/days';
+import { isPast, momentOf } from './times';
 
 export interface AgendaEntry {
   item: PlannerItem;

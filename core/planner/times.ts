@@ -2,10 +2,10 @@ import type { PlannerItem } from '@chalkpack/schemas/records/study';
 import { addMilliseconds } from 'date-fns/addMilliseconds';
 import { addMinutes } from 'date-fns/addMinutes';
 import { differenceInMilliseconds } from 'date-fns/differenceInMilliseconds';
-import { formatISO } from 'date-fns/formatISO';
 import { max } from 'date-fns/max';
 import { parseISO } from 'date-fns/parseISO';
 import { setHours } from 'date-fns/setHours';
+import { dayOf } from '../text/days';
 
 const AFTER_SCHOOL_HOUR = 16;
 const HALF_HOUR_MS = 30 * 60_000;
@@ -16,10 +16,6 @@ export function momentOf({ start, due, dueDay }: PlannerItem): Date | null {
   const moment = start ?? due;
   if (moment !== null) return new Date(moment);
   return dueDay === null ? null : parseISO(dueDay);
-}
-
-export function dayOf(moment: Date): string {
-  return formatISO(moment, { representation: 'date' });
 }
 
 export function afterSchool(day: Date): Date {

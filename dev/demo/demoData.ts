@@ -1,5 +1,5 @@
-import { dayOf } from '@chalkpack/core/classroom/days';
 import type { Random } from '@chalkpack/core/ports';
+import { dayOf } from '@chalkpack/core/text/days';
 import { saveAsNotes } from '@chalkpack/frontend/src/state/notes';
 import { changeSettings } from '@chalkpack/frontend/src/state/settings';
 import type { Thunk } from '@chalkpack/frontend/src/state/store';

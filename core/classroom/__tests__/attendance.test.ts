@@ -1,5 +1,6 @@
 import type { Register } from '@chalkpack/schemas/records/teacher';
 import Papa from 'papaparse';
+import { dayLabel, dayOf } from '../../text/days';
 import {
   attendanceOf,
   describeTally,
@@ -8,7 +9,6 @@ import {
   studentTally,
 } from '../attendance';
 import { attendanceCsv, attendanceFileName } from '../attendanceCsv';
-import { dayLabel, dayOf } from '../days';
 
 const ZOE = {
   id: 'zoe',

@@ -2,11 +2,12 @@ import { plannerItem } from '@chalkpack/schemas/records/study';
 import { fakeAlertServices } from '@chalkpack/test/fakes/alerts';
 import { randomUUID } from 'node:crypto';
 import { runInThisContext } from 'node:vm';
+import { dayHeading } from '../../text/days';
 import { agenda, history } from '../agenda';
 import { matchAlerts } from '../alerts';
 import { reminderAlert } from '../reminders';
 import { newTask, startingAt, withTiming } from '../times';
-import { dayHeading, whenInWords } from '../wording';
+import { whenInWords } from '../wording';
 
 // A test's own `process.env` is a copy, which Date does not read.
 const { env } = runInThisContext('process');

@@ -1,8 +1,8 @@
 import { BadBackup, readBackup, type Backup } from '@chalkpack/core/backup/read';
 import { writeBackup } from '@chalkpack/core/backup/write';
 import type { ZipSource } from '@chalkpack/core/backup/zipEntries';
-import { dayOf } from '@chalkpack/core/planner/times';
 import { Refusal, STORAGE_FULL } from '@chalkpack/core/refusal';
+import { dayOf } from '@chalkpack/core/text/days';
 import { userCollections, type Records } from '@chalkpack/schemas/records/collections';
 import { removeUnusedFiles } from './attachmentFiles';
 import { replaceCollections } from './records';

@@ -1,5 +1,5 @@
-import { dayHeading } from '@chalkpack/core/planner/wording';
 import { headline } from '@chalkpack/core/text/cut';
+import { dayHeading } from '@chalkpack/core/text/days';
 import type { AskEntry } from '@chalkpack/schemas/records/ask';
 import { BAND_NAMES } from '@chalkpack/schemas/school';
 import type { ReactNode } from 'react';

@@ -1,6 +1,6 @@
 import { explain } from '@chalkpack/core/refusal';
 import { plural } from '@chalkpack/core/text/amounts';
-import { format } from 'date-fns/format';
+import { momentLabel } from '@chalkpack/core/text/days';
 import { useState, type ReactNode } from 'react';
 import { Dialog } from '../../components/Dialog';
 import { Group } from '../../components/layout';
@@ -63,7 +63,7 @@ export function RestoreDialog({ backup, onClose }: Props): ReactNode {
         onClose={() => restoring || onClose()}
         action={{ label: restoring ? 'Restoring…' : 'Restore', danger: true, onPress: restore }}
       >
-        <Text tone="soft">Made on {format(backup.createdAt, "MMM d, yyyy 'at' h:mm aaa")}.</Text>
+        <Text tone="soft">Made on {momentLabel(backup.createdAt)}.</Text>
         <Group>
           <Row title="In the backup" detail={summary(backup.records)} />
           <Row title="On this phone now" detail={here} />

@@ -14,8 +14,8 @@ import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { showToast } from '../../components/toast';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { saveMyCard, selectMyCard } from '../../state/cards';
-import { useLeaveGuard } from '../teacher/classes/useLeaveGuard';
 import { CardFace } from './CardFace';
 import { ColourField, GradeField, SubjectFields } from './cardFields';
 

@@ -1,5 +1,5 @@
-import { clockTime, dayHeading } from '@chalkpack/core/planner/wording';
 import { plural } from '@chalkpack/core/text/amounts';
+import { clockTime, dayHeading } from '@chalkpack/core/text/days';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { IconButton } from '../../components/Button';

@@ -15,11 +15,11 @@ import { Group } from '../../components/layout';
 import { Screen } from '../../components/Screen';
 import { Segments } from '../../components/Segments';
 import { useAppDispatch, useRecord } from '../../hooks/store';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useServices } from '../../hooks/useServices';
 import { commit, put } from '../../state/records';
+import { AlertPermission } from '../shared/AlertPermission';
 import { SubjectChip } from '../shared/SubjectChip';
-import { useLeaveGuard } from '../teacher/classes/useLeaveGuard';
-import { AlertPermission } from '../timer/AlertPermission';
 import { DeleteItemDialog, KIND_NAMES } from './DeleteItemDialog';
 import { FieldRow } from './FieldRow';
 import { ReminderRow } from './ReminderRow';
@@ -89,7 +89,9 @@ export function PlannerItemScreen({ route }: StaticScreenProps<{ id?: string }>)
         {timingOf(item) !== 'none' && <ReminderRow item={item} onChange={change} />}
       </Group>
       {item.reminder !== null && <AlertPermission without="Turn them on to get this reminder." />}
-      {deleting && <DeleteItemDialog item={first} onClose={() => setDeleting(false)} onDeleted={leave} />}
+      {deleting && (
+        <DeleteItemDialog item={first} onClose={() => setDeleting(false)} onDeleted={leave} />
+      )}
       {question}
     </Screen>
   );

@@ -5,11 +5,11 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Row';
+import { SwipeRow } from '../../components/SwipeRow';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useRecord } from '../../hooks/store';
 import { touch } from '../../theme/measures';
-import { SwipeRow } from '../subjects/SwipeRow';
 import { DeleteItemDialog } from './DeleteItemDialog';
 import { StartBlockButton } from './StartBlockButton';
 

@@ -1,5 +1,5 @@
 import { agenda, history, type AgendaEntry } from '@chalkpack/core/planner/agenda';
-import { dayHeading } from '@chalkpack/core/planner/wording';
+import { dayHeading } from '@chalkpack/core/text/days';
 import type { PlannerItem } from '@chalkpack/schemas/records/study';
 import { useNavigation } from '@react-navigation/native';
 import { parseISO } from 'date-fns/parseISO';
@@ -9,10 +9,10 @@ import { Section } from '../../components/layout';
 import { List } from '../../components/List';
 import { Screen } from '../../components/Screen';
 import { Segments } from '../../components/Segments';
+import { SwipeGroup } from '../../components/SwipeRow';
 import { useAppDispatch, useRecords } from '../../hooks/store';
+import { useNow } from '../../hooks/useNow';
 import { commit, put } from '../../state/records';
-import { SwipeGroup } from '../subjects/SwipeRow';
-import { useNow } from '../timer/useNow';
 import { PlannerRow } from './PlannerRow';
 
 export function PlannerScreen(): ReactNode {

@@ -1,4 +1,5 @@
-import { dayOf, momentOf, startingAt, timingOf, withTiming } from '@chalkpack/core/planner/times';
+import { momentOf, startingAt, timingOf, withTiming } from '@chalkpack/core/planner/times';
+import { dayOf } from '@chalkpack/core/text/days';
 import type { PlannerItem } from '@chalkpack/schemas/records/study';
 import { startOfMinute } from 'date-fns/startOfMinute';
 import type { ReactNode } from 'react';

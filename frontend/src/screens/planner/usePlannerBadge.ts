@@ -1,7 +1,7 @@
 import { agenda } from '@chalkpack/core/planner/agenda';
-import { dayOf } from '@chalkpack/core/planner/times';
+import { dayOf } from '@chalkpack/core/text/days';
 import { useRecords } from '../../hooks/store';
-import { useNow } from '../timer/useNow';
+import { useNow } from '../../hooks/useNow';
 
 /** What needs doing first: "2 overdue", or else "3 today". */
 export function usePlannerBadge(): string | undefined {

@@ -1,6 +1,6 @@
-import { dayOf } from '@chalkpack/core/classroom/days';
 import { accuracyOf, countDays, totalOf } from '@chalkpack/core/practice/progress';
 import { plural } from '@chalkpack/core/text/amounts';
+import { dayOf } from '@chalkpack/core/text/days';
 import { focusMinutes, loggedIn } from '@chalkpack/core/timer/log';
 import { useNavigation } from '@react-navigation/native';
 import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
@@ -11,10 +11,10 @@ import { Section } from '../../components/layout';
 import { Screen } from '../../components/Screen';
 import { Segments } from '../../components/Segments';
 import { FigureTile, Tiles } from '../../components/Tile';
+import { WeekChart } from '../../components/WeekChart';
 import { useRecords } from '../../hooks/store';
-import { WeekChart } from '../timer/WeekChart';
+import { useNow } from '../../hooks/useNow';
 import { AccuracyByActivity, FocusBySubject } from './Breakdowns';
-import { useNow } from '../timer/useNow';
 
 const PERIODS = [
   { value: 'week', label: 'Last 7 days' },

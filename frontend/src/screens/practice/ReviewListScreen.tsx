@@ -10,9 +10,9 @@ import { List } from '../../components/List';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { useAppSelector } from '../../hooks/store';
+import { useNow } from '../../hooks/useNow';
 import { selectReviewItems } from '../../state/practice/review';
 import { useRemoveFromReview } from '../../tools/review/useRemoveFromReview';
-import { useNow } from '../timer/useNow';
 
 const KINDS = {
   word: 'Starred word',

@@ -8,10 +8,10 @@ import { Emoji } from '../../components/Icon';
 import { Panel, Wrap } from '../../components/layout';
 import { Text } from '../../components/Text';
 import { useAppSelector } from '../../hooks/store';
+import { useNow } from '../../hooks/useNow';
 import { selectReviewItems } from '../../state/practice/review';
 import { corner, space } from '../../theme/measures';
 import { ACTIVITIES } from '../../tools/registry';
-import { useNow } from '../timer/useNow';
 
 export function ReviewPanel(): ReactNode {
   const { navigate } = useNavigation();

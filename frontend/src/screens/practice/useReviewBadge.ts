@@ -1,7 +1,7 @@
 import { dueOn } from '@chalkpack/core/practice/review/queue';
 import { useAppSelector } from '../../hooks/store';
+import { useNow } from '../../hooks/useNow';
 import { selectReviewItems } from '../../state/practice/review';
-import { useNow } from '../timer/useNow';
 
 /** "8 to review", or nothing when none is due. */
 export function useReviewBadge(): string | undefined {

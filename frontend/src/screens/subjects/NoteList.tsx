@@ -1,8 +1,8 @@
 import type { Note } from '@chalkpack/schemas/records/notes';
 import type { ReactNode } from 'react';
 import { List } from '../../components/List';
+import { SwipeGroup, SwipeRow } from '../../components/SwipeRow';
 import { NoteRow } from './NoteRow';
-import { SwipeGroup, SwipeRow } from './SwipeRow';
 import { useNoteActions } from './useNoteActions';
 
 interface Props {

@@ -1,6 +1,6 @@
 import { noteName } from '@chalkpack/core/notes/parts';
 import { excerpt } from '@chalkpack/core/notes/search';
-import { dayInWords } from '@chalkpack/core/planner/wording';
+import { dayInWords } from '@chalkpack/core/text/days';
 import type { Note } from '@chalkpack/schemas/records/notes';
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';

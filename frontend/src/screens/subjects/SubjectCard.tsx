@@ -8,13 +8,13 @@ import { IconButton } from '../../components/Button';
 import { Icon } from '../../components/Icon';
 import { Group } from '../../components/layout';
 import { Row } from '../../components/Row';
+import { SwipeRow } from '../../components/SwipeRow';
 import { useAppSelector } from '../../hooks/store';
 import { selectNoteCounts } from '../../state/subjects';
 import { space, touch } from '../../theme/measures';
 import { useTextZoom } from '../../theme/theme';
 import { SubjectGlyph } from '../shared/SubjectGlyph';
 import type { SubjectStep } from './SubjectDialogs';
-import { SwipeRow } from './SwipeRow';
 
 /** Past this, the name needs the picture's room. */
 const GLYPH_ZOOM = 1.25;

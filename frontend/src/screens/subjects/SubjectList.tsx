@@ -6,12 +6,12 @@ import type { Choice } from '../../components/Dialog';
 import { EmptyState } from '../../components/EmptyState';
 import { Icon, type IconName } from '../../components/Icon';
 import { EndPadding } from '../../components/Screen';
+import { SwipeGroup } from '../../components/SwipeRow';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { moveSubject, selectSubjects } from '../../state/subjects';
 import { space } from '../../theme/measures';
 import { SubjectCard } from './SubjectCard';
 import { SubjectDialogs, type SubjectStep } from './SubjectDialogs';
-import { SwipeGroup } from './SwipeRow';
 
 export function SubjectList({ onAdd }: { onAdd: () => void }): ReactNode {
   const dispatch = useAppDispatch();

@@ -1,4 +1,4 @@
-import { dayOf } from '@chalkpack/core/classroom/days';
+import { dayOf } from '@chalkpack/core/text/days';
 import { parseISO } from 'date-fns/parseISO';
 import type { ReactNode } from 'react';
 import { useServices } from '../../hooks/useServices';

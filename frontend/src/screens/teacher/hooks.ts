@@ -1,10 +1,10 @@
-import { dayOf } from '@chalkpack/core/classroom/days';
 import { classTitle } from '@chalkpack/core/classroom/names';
+import { dayOf } from '@chalkpack/core/text/days';
 import type { Student } from '@chalkpack/schemas/records/teacher';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useAppSelector, useRecord } from '../../hooks/store';
+import { useNow } from '../../hooks/useNow';
 import { selectStudents } from '../../state/teacher/selectors';
-import { useNow } from '../timer/useNow';
 
 export type ClassScreenProps<More = unknown> = StaticScreenProps<{ classId: string } & More>;
 

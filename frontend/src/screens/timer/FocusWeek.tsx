@@ -6,11 +6,11 @@ import type { ReactNode } from 'react';
 import { Group, Section } from '../../components/layout';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
+import { WeekChart } from '../../components/WeekChart';
 import { useAppSelector, useRecords } from '../../hooks/store';
+import { useNow } from '../../hooks/useNow';
 import { selectSubjects } from '../../state/subjects';
 import { SubjectGlyph } from '../shared/SubjectGlyph';
-import { useNow } from './useNow';
-import { WeekChart } from './WeekChart';
 
 const NO_SUBJECT = { id: null, name: 'No subject', libraryKey: null };
 

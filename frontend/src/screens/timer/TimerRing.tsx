@@ -4,9 +4,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { Text } from '../../components/Text';
+import { useNow } from '../../hooks/useNow';
 import { useServices } from '../../hooks/useServices';
 import { useLook, useTextZoom } from '../../theme/theme';
-import { useNow } from './useNow';
 
 const SIZE = 248;
 const STROKE = 14;

@@ -9,8 +9,8 @@ import { Stepper } from '../../components/Stepper';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { useServices } from '../../hooks/useServices';
 import { pauseTimer, resetTimer, selectTimer, setUpTimer, startTimer } from '../../state/timer';
+import { AlertPermission } from '../shared/AlertPermission';
 import { SubjectChip } from '../shared/SubjectChip';
-import { AlertPermission } from './AlertPermission';
 import { FocusWeek } from './FocusWeek';
 import { TimerRing } from './TimerRing';
 

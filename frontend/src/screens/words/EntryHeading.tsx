@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { IconButton } from '../../components/Button';
 import { Wrap } from '../../components/layout';
+import { ListenButton } from '../../components/ListenButton';
 import { Text } from '../../components/Text';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { selectStar, starWord } from '../../state/words';
-import { ListenButton } from './ListenButton';
 import { useRemoveStar } from './useRemoveStar';
 
 /** Longer words are set smaller, so that they stay on one line of a small phone. */

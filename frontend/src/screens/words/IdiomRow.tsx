@@ -1,9 +1,9 @@
 import type { Idiom } from '@chalkpack/core/words/idioms';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ListenButton } from '../../components/ListenButton';
 import { Text } from '../../components/Text';
 import { space } from '../../theme/measures';
-import { ListenButton } from './ListenButton';
 
 export function IdiomRow({ idiom }: { idiom: Idiom }): ReactNode {
   const { phrase, meaning, example, sameAs } = idiom;

@@ -1,7 +1,7 @@
-import { dayOf } from '@chalkpack/core/classroom/days';
 import { statOf, sumQuestion, withAnswer } from '@chalkpack/core/practice/facts';
 import { totalOf } from '@chalkpack/core/practice/progress';
 import type { Mark } from '@chalkpack/core/practice/round';
+import { dayOf } from '@chalkpack/core/text/days';
 import type { Operands, Operation } from '@chalkpack/schemas/records/practice';
 import { commit, put } from '../records';
 import type { AppState, Thunk } from '../store';

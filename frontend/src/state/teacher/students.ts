@@ -1,4 +1,4 @@
-import { dayOf } from '@chalkpack/core/classroom/days';
+import { dayOf } from '@chalkpack/core/text/days';
 import type { Student, StudentDetails } from '@chalkpack/schemas/records/teacher';
 import { commit, put, remove } from '../records';
 import type { Thunk } from '../store';

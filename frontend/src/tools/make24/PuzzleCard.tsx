@@ -4,13 +4,13 @@ import { spoken } from '@chalkpack/core/practice/spoken';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
+import { Key, KeyRow } from '../../components/Key';
 import { Section, Wrap } from '../../components/layout';
 import { Text } from '../../components/Text';
-import { corner, space, touch } from '../../theme/measures';
+import { touch } from '../../theme/measures';
 import { pastelAt } from '../../theme/palettes';
 import type { CardProps } from '../activity';
 import { Announced } from '../parts/Announced';
-import { Key } from '../parts/Key';
 import { OperationKeys } from '../parts/OperationKeys';
 import { Pop } from '../parts/Pop';
 import { Prompt } from '../parts/Prompt';
@@ -53,7 +53,6 @@ export function PuzzleCard({ item, right, onAnswer }: CardProps<Puzzle>): ReactN
           ground={pastelAt(place)}
           lit={held}
           onPress={() => game.tapNumber(place)}
-          style={styles.tile}
         />
       </Pop>
     );
@@ -67,8 +66,8 @@ export function PuzzleCard({ item, right, onAnswer }: CardProps<Puzzle>): ReactN
         </Text>
       </Announced>
       <View role="group" aria-label="Numbers" style={styles.table}>
-        <View style={styles.row}>{[0, 1].map(tile)}</View>
-        <View style={styles.row}>{[2, 3].map(tile)}</View>
+        <KeyRow>{[0, 1].map(tile)}</KeyRow>
+        <KeyRow>{[2, 3].map(tile)}</KeyRow>
       </View>
       <OperationKeys operations={item.operations} value={game.op} onChange={game.tapOperation} />
       <Wrap>
@@ -88,8 +87,6 @@ export function PuzzleCard({ item, right, onAnswer }: CardProps<Puzzle>): ReactN
 
 const styles = StyleSheet.create({
   message: { minHeight: touch.roomy, justifyContent: 'center' },
-  table: { flexGrow: 1, gap: space.sm },
-  row: { flexGrow: 1, minHeight: 72, flexDirection: 'row', gap: space.sm },
-  place: { flex: 1 },
-  tile: { borderRadius: corner.xl },
+  table: { flexGrow: 1 },
+  place: { flex: 1, minHeight: 78 },
 });

@@ -1,14 +1,14 @@
-import { BLANK } from '@chalkpack/core/practice/spoken';
+import { BLANK, spoken } from '@chalkpack/core/practice/spoken';
 import type { ChoiceQuestion } from '@chalkpack/schemas/records/practice';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/Icon';
+import { ListenButton } from '../../components/ListenButton';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { corner, space, touch } from '../../theme/measures';
 import { useLook } from '../../theme/theme';
 import type { CardProps } from '../activity';
-import { ListenButton } from './ListenButton';
 import { Prompt } from './Prompt';
 import { Stage } from './Stage';
 
@@ -71,7 +71,7 @@ export function ChoiceCard({ item, onAnswer }: CardProps<ChoiceQuestion>): React
           </Text>
         )}
         <ListenButton
-          text={[task, prompt, example, choices.join(', or, ')].filter(Boolean).join('. ')}
+          text={spoken([task, prompt, example, choices.join(', or, ')].filter(Boolean).join('. '))}
         />
       </Stage>
       <View role="group" aria-label="Choices" style={styles.choices}>

@@ -1,8 +1,8 @@
 import type { Operation } from '@chalkpack/schemas/records/practice';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { Key, KeyRow } from '../../components/Key';
 import { touch } from '../../theme/measures';
-import { Key, KeyRow } from './Key';
 
 const NAMES = { '+': 'Add', '−': 'Subtract', '×': 'Multiply', '÷': 'Divide' };
 

@@ -2,12 +2,12 @@ import type { Step } from '@chalkpack/core/practice/tricks/trick';
 import type { SumQuestion } from '@chalkpack/schemas/records/practice';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Key, KeyRow } from '../../components/Key';
 import { Section } from '../../components/layout';
 import { Text } from '../../components/Text';
 import { corner, space } from '../../theme/measures';
 import { useLook, useTextZoom } from '../../theme/theme';
 import type { CardProps } from '../activity';
-import { Key, KeyRow } from './Key';
 import { Pop } from './Pop';
 import { Prompt } from './Prompt';
 import { Stage } from './Stage';
@@ -105,5 +105,5 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderRadius: corner.lg,
   },
-  keypad: { flexGrow: 1, maxHeight: 280, gap: space.sm },
+  keypad: { flexGrow: 1, maxHeight: 288 },
 });

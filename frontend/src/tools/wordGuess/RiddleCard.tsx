@@ -1,3 +1,4 @@
+import { spoken } from '@chalkpack/core/practice/spoken';
 import {
   hasHint,
   spelled,
@@ -8,11 +9,11 @@ import {
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
+import { Key } from '../../components/Key';
 import { Wrap } from '../../components/layout';
+import { ListenButton } from '../../components/ListenButton';
 import { Text } from '../../components/Text';
 import type { CardProps } from '../activity';
-import { Key } from '../parts/Key';
-import { ListenButton } from '../parts/ListenButton';
 import { Prompt } from '../parts/Prompt';
 import { Stage } from '../parts/Stage';
 import { Slots } from './Slots';
@@ -41,7 +42,7 @@ export function RiddleCard({ item, right, onAnswer }: CardProps<Riddle>): ReactN
             “{example}”
           </Text>
         )}
-        <ListenButton text={open ? meaning : `${word}. ${meaning}`} />
+        <ListenButton text={spoken(open ? meaning : `${word}. ${meaning}`)} />
       </Stage>
       <Slots word={word} letters={open ? spelled(item, spelling) : word} />
       {open && (
@@ -82,6 +83,6 @@ export function RiddleCard({ item, right, onAnswer }: CardProps<Riddle>): ReactN
 }
 
 const styles = StyleSheet.create({
-  tiles: { justifyContent: 'center', alignSelf: 'center', maxWidth: 320 },
-  tile: { flexGrow: 0, minWidth: 51, height: 56 },
+  tiles: { justifyContent: 'center', alignSelf: 'center', maxWidth: 320, gap: 0 },
+  tile: { flexGrow: 0, minWidth: 57, height: 62 },
 });

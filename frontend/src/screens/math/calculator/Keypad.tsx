@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Key } from '../../../components/Key';
 import { KeyButton } from '../KeyButton';
 import {
   CLOSE,
@@ -12,7 +13,7 @@ import {
   SCIENTIFIC_PAGES,
   STANDARD_KEYS,
   TIMES,
-  type Key,
+  type Key as MathKey,
 } from '../keys';
 import type { Calculator } from './useCalculator';
 
@@ -33,15 +34,12 @@ export function Keypad({
   const [page, setPage] = useState(0);
   const functions = SCIENTIFIC_PAGES[page] ?? [];
 
-  const draw = (keys: readonly Key[], look?: { size: number } | { kind: 'operator' }): ReactNode =>
+  const draw = (
+    keys: readonly MathKey[],
+    look?: { size: number } | { ground: 'accentTint' },
+  ): ReactNode =>
     keys.map((key) => (
-      <KeyButton
-        key={key.label}
-        face={key}
-        {...look}
-        onPress={() => calculator.press(key.text)}
-        style={styles.key}
-      />
+      <KeyButton key={key.label} face={key} {...look} onPress={() => calculator.press(key.text)} />
     ));
 
   return (
@@ -56,9 +54,8 @@ export function Keypad({
             <KeyButton
               face={{ label: PAGE_LABELS[page] ?? '', name: 'More functions' }}
               size={16}
-              kind="operator"
+              ground="accentTint"
               onPress={() => setPage((page + 1) % SCIENTIFIC_PAGES.length)}
-              style={styles.key}
             />
             {draw(functions.slice(0, 5), { size: 16 })}
           </View>
@@ -68,33 +65,20 @@ export function Keypad({
         <View style={styles.smallRow}>{draw(STANDARD_KEYS, { size: 18 })}</View>
       )}
       <View style={styles.row}>
-        <KeyButton
-          face={{ label: 'AC', name: 'Clear' }}
-          onPress={calculator.clear}
-          style={styles.key}
-        />
+        <KeyButton face={{ label: 'AC', name: 'Clear' }} onPress={calculator.clear} />
         {draw([OPEN, CLOSE])}
-        {draw([DIVIDE], { kind: 'operator' })}
+        {draw([DIVIDE], { ground: 'accentTint' })}
       </View>
       {DIGIT_ROWS.map(([digits, operator]) => (
         <View key={digits} style={styles.row}>
           {draw(digitKeys(digits))}
-          {draw([operator], { kind: 'operator' })}
+          {draw([operator], { ground: 'accentTint' })}
         </View>
       ))}
       <View style={styles.row}>
         {draw([...digitKeys('0'), POINT])}
-        <KeyButton
-          face={{ icon: 'backspace-outline', name: 'Backspace' }}
-          onPress={calculator.erase}
-          style={styles.key}
-        />
-        <KeyButton
-          face={{ label: '=', name: 'equals' }}
-          kind="main"
-          onPress={calculator.finish}
-          style={styles.key}
-        />
+        <Key icon="backspace-outline" aria-label="Backspace" onPress={calculator.erase} />
+        <KeyButton face={{ label: '=', name: 'equals' }} lit onPress={calculator.finish} />
       </View>
     </View>
   );
@@ -104,5 +88,4 @@ const styles = StyleSheet.create({
   pad: { flexGrow: 2, margin: -3 },
   row: { flexGrow: 3, flexDirection: 'row' },
   smallRow: { flexGrow: 1, flexDirection: 'row' },
-  key: { flex: 1 },
 });

@@ -9,13 +9,7 @@ export function SignKeys({ onKey }: { onKey: (text: string) => void }): ReactNod
   return (
     <View style={styles.row}>
       {SIGN_KEYS.map((key) => (
-        <KeyButton
-          key={key.label}
-          face={key}
-          size={18}
-          onPress={() => onKey(key.text)}
-          style={styles.key}
-        />
+        <KeyButton key={key.label} face={key} size={18} onPress={() => onKey(key.text)} />
       ))}
     </View>
   );
@@ -23,5 +17,4 @@ export function SignKeys({ onKey }: { onKey: (text: string) => void }): ReactNod
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', paddingHorizontal: space.xs, paddingBottom: space.xs },
-  key: { flex: 1 },
 });

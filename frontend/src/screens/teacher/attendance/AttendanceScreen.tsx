@@ -1,5 +1,5 @@
 import { statusOn, tally } from '@chalkpack/core/classroom/attendance';
-import { dayLabel } from '@chalkpack/core/classroom/days';
+import { dayLabel } from '@chalkpack/core/text/days';
 import { useState, type ReactNode } from 'react';
 import { Button } from '../../../components/Button';
 import { DeleteDialog } from '../../../components/Dialog';

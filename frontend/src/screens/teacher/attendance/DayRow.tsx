@@ -1,5 +1,5 @@
 import { dayTally, describeTally } from '@chalkpack/core/classroom/attendance';
-import { dayLabel } from '@chalkpack/core/classroom/days';
+import { dayLabel } from '@chalkpack/core/text/days';
 import type { Register } from '@chalkpack/schemas/records/teacher';
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';

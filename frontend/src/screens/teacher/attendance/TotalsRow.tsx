@@ -4,8 +4,8 @@ import {
   percentAttended,
   studentTally,
 } from '@chalkpack/core/classroom/attendance';
-import { dayLabel } from '@chalkpack/core/classroom/days';
 import { fullName, listedName } from '@chalkpack/core/classroom/names';
+import { dayLabel } from '@chalkpack/core/text/days';
 import type { Register, Student } from '@chalkpack/schemas/records/teacher';
 import { useNavigation } from '@react-navigation/native';
 import { memo, useState, type ReactNode } from 'react';

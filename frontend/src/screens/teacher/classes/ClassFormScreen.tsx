@@ -7,9 +7,9 @@ import { Button } from '../../../components/Button';
 import { FormField } from '../../../components/FormField';
 import { Screen } from '../../../components/Screen';
 import { useAppDispatch, useRecord } from '../../../hooks/store';
+import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
 import { useServices } from '../../../hooks/useServices';
 import { saveClass } from '../../../state/teacher/classes';
-import { useLeaveGuard } from './useLeaveGuard';
 
 export function ClassFormScreen({ route }: StaticScreenProps<{ classId?: string }>): ReactNode {
   const dispatch = useAppDispatch();

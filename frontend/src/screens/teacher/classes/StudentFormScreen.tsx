@@ -14,11 +14,11 @@ import { Notice } from '../../../components/Notice';
 import { Screen } from '../../../components/Screen';
 import { Text } from '../../../components/Text';
 import { useAppDispatch, useRecord } from '../../../hooks/store';
+import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
 import { addStudents, editStudent } from '../../../state/teacher/students';
 import { useClassTitle, useStudents, type ClassScreenProps } from '../hooks';
 import { RemoveStudent } from './RemoveStudent';
 import { fieldsOf, studentForm } from './studentForm';
-import { useLeaveGuard } from './useLeaveGuard';
 
 const TYPING = { autoCorrect: false, autoComplete: 'off', submitBehavior: 'submit' } as const;
 const NAME = { ...TYPING, autoCapitalize: 'words', returnKeyType: 'next' } as const;

@@ -1,4 +1,4 @@
-import { momentLabel } from '@chalkpack/core/classroom/days';
+import { momentLabel } from '@chalkpack/core/text/days';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { Button, IconButton } from '../../../components/Button';

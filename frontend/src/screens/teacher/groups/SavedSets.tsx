@@ -1,5 +1,5 @@
-import { momentLabel } from '@chalkpack/core/classroom/days';
 import { describeSizes } from '@chalkpack/core/classroom/groups';
+import { momentLabel } from '@chalkpack/core/text/days';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { Button } from '../../../components/Button';

@@ -1,6 +1,6 @@
-import { dayLabel } from '@chalkpack/core/classroom/days';
 import { inTeachingOrder, periodOf, planTitle } from '@chalkpack/core/classroom/lessonPlans';
 import { plural } from '@chalkpack/core/text/amounts';
+import { dayLabel } from '@chalkpack/core/text/days';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { EmptyState } from '../../../components/EmptyState';

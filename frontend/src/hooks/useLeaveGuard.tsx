@@ -5,8 +5,8 @@ import {
   type NavigationAction,
 } from '@react-navigation/native';
 import { useRef, useState, type ReactNode } from 'react';
-import { Dialog } from '../../../components/Dialog';
-import { Text } from '../../../components/Text';
+import { Dialog } from '../components/Dialog';
+import { Text } from '../components/Text';
 
 interface LeaveGuard {
   /** Draw it anywhere in the screen. */

@@ -23,7 +23,11 @@ export function AlertPermission({ without }: { without: string }): ReactNode {
   }, [alerts, dispatch]);
 
   if (allowed) {
-    return openAlarmSettings && <Button kind="plain" label="Ringing late? Allow alarms" onPress={openAlarmSettings} />;
+    return (
+      openAlarmSettings && (
+        <Button kind="plain" label="Ringing late? Allow alarms" onPress={openAlarmSettings} />
+      )
+    );
   }
   return (
     <Notice

@@ -7,10 +7,10 @@ import Animated, {
   useSharedValue,
   type SharedValue,
 } from 'react-native-reanimated';
-import { Icon, type IconName } from '../../components/Icon';
-import { Text } from '../../components/Text';
-import { Touchable, Unavailable } from '../../components/Touchable';
-import { useLook, useTextZoom } from '../../theme/theme';
+import { useLook, useTextZoom } from '../theme/theme';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable, Unavailable } from './Touchable';
 
 const OnOpening = createContext<(row: SwipeableMethods | null) => void>(() => {});
 

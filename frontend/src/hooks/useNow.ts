@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { AppState } from 'react-native';
-import { useServices } from '../../hooks/useServices';
+import { useServices } from './useServices';
 
 /** The time, read again every `everyMs` while the screen is in front. Null stops the ticking. */
 export function useNow(everyMs: number | null): Date {

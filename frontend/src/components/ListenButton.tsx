@@ -1,0 +1,16 @@
+import type { ReactNode } from 'react';
+import { useListen } from '../hooks/useListen';
+import { IconButton } from './Button';
+
+/** Reads `text` aloud. `name` tells it apart where a screen has several. */
+export function ListenButton({ name, text }: { name?: string; text: string }): ReactNode {
+  const { speaking, toggle } = useListen(text);
+  return (
+    <IconButton
+      kind="raised"
+      icon={speaking ? 'stop' : 'volume-high-outline'}
+      label={speaking ? 'Stop reading' : name ? `Listen to ${name}` : 'Listen'}
+      onPress={toggle}
+    />
+  );
+}

@@ -5,6 +5,8 @@ const OPTION = /^(?:\(?[a-h]\)|[a-h]\.)(?:\s|$)/i;
 const BULLET = /^[•◦▪●■*–-](?:\s|$)/;
 const ANSWER_BLANK = /(?<=[=?])[\s_]+$/;
 
+const LONGEST_QUESTION = 1000;
+
 export interface Question {
   number: number;
   /** Without its number, which a solver would take for part of the sum. */
@@ -60,6 +62,7 @@ export function withCorrection(
 function continues(question: string, line: string): boolean {
   return (
     line !== '' &&
+    question.length < LONGEST_QUESTION &&
     (OPTION.test(line) || line.endsWith('?') || /(?:^|[\p{L},:])$/u.test(lastAsked(question)))
   );
 }

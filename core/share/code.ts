@@ -50,7 +50,9 @@ export interface NoteCode {
 export function noteCode({ title, body }: SharedNote): NoteCode {
   const shortTitle = fitsIn(title, NOTE_TITLE_LIMIT) ? title : headline(title, NOTE_TITLE_LIMIT);
   const holding = (count: number): NoteCode | null => {
-    const kept = firstCharacters(body, count);
+    const start = firstCharacters(body, count);
+    // A cut word could mislead: 1776 would arrive as 17.
+    const kept = start === body ? body : start.replace(/\s\S{0,30}$/, '').trimEnd();
     const code = encode({ t: 'note', v: 1, d: { title: shortTitle, body: kept } });
     return code === null ? null : { code, kept };
   };

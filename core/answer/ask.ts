@@ -1,4 +1,5 @@
 import type { GradeBand } from '@chalkpack/schemas/school';
+import { isYoung, soundsMature } from '../library/mature';
 import { getPassage, getPassages } from '../library/passage';
 import type { SqlReader } from '../ports';
 import { Refusal } from '../refusal';
@@ -29,6 +30,7 @@ export async function ask(db: SqlReader | null, asked: Question): Promise<Answer
   const solved = await answerFromSolver(db, question, band);
   if (solved) return solved;
   if (!db) return plainAnswer('no-pack', NEEDS_PACK);
+  if (isYoung(band) && soundsMature(question)) return plainAnswer('none', NOT_FROM_LIBRARY);
 
   const search = await findInLibrary(db, asked);
   const { query, ranked, findings, isTaught } = search;

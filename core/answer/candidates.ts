@@ -1,7 +1,7 @@
 import type { GradeBand } from '@chalkpack/schemas/school';
 import type { Card } from '../library/card';
 import { fitFor, type Passage } from '../library/passage';
-import { isSmall, keyOf } from '../library/terms';
+import { isSmall } from '../library/terms';
 import { matchAny } from '../library/vocabulary';
 import type { SqlReader } from '../ports';
 import type { Query, QueryTerm } from './query';
@@ -24,9 +24,10 @@ function searchTerms(term: QueryTerm, collection: Collection): string[] {
 }
 
 /** A passage must hold one of the rarer terms, or two of the others. Then all count in its score. */
-function expression({ terms }: Query, collection: Collection): string {
+function expression(query: Query, collection: Collection): string {
+  const { terms } = query;
   const any = (some: QueryTerm[]): string => matchAny(some.flatMap((term) => searchTerms(term, collection)));
-  const key = matchAny([keyOf(terms.map(({ term }) => term))]);
+  const key = matchAny([query.key]);
   const small = terms.filter(({ term }) => isSmall(term));
   if (small.length > 0) return `${key} OR names: (${small.map((term) => any([term])).join(' AND ')})`;
 

@@ -1,4 +1,5 @@
-import { GRADE_BANDS, type GradeBand } from '@chalkpack/schemas/school';
+import type { GradeBand } from '@chalkpack/schemas/school';
+import { bandsAbove } from '../library/bands';
 import { fitFor, getPassages, lines, type Passage } from '../library/passage';
 import type { SqlReader } from '../ports';
 import type { Answer, Lead } from './answer';
@@ -10,10 +11,6 @@ export const LEADS = 3;
 export interface Finding {
   id: string;
   quote: (passage: Passage) => string;
-}
-
-function level(grade: GradeBand): number {
-  return GRADE_BANDS.indexOf(grade);
 }
 
 export function leadTo({ id, title, grade, questions }: Pick<Passage, 'id' | 'title' | 'grade' | 'questions'>): Lead {
@@ -28,11 +25,11 @@ async function leadsFrom(db: SqlReader, passage: Passage, band: GradeBand): Prom
   );
   const linked = (relation: string): Lead[] =>
     rows.filter((row) => row.relation === relation).map((row) => leadTo({ ...row, questions: lines(row.questions) }));
-  const same = linked('same').sort((a, b) => level(a.grade) - level(b.grade));
+  const same = linked('same').sort((a, b) => bandsAbove(b.grade, a.grade));
   return {
     leads: linked('next'),
-    simpler: same.findLast(({ grade }) => level(grade) < level(passage.grade)) ?? null,
-    deeper: same.find(({ grade }) => level(grade) > level(passage.grade)) ?? null,
+    simpler: same.findLast(({ grade }) => bandsAbove(passage.grade, grade) < 0) ?? null,
+    deeper: same.find(({ grade }) => bandsAbove(passage.grade, grade) > 0) ?? null,
   };
 }
 
@@ -47,7 +44,7 @@ export async function cite(db: SqlReader, findings: Finding[], runnersUp: string
     parts: findings.map(({ id, quote }, at) => ({ text: quote(cited[at]!), citation: id })),
     passages,
     leads: leads.filter((lead) => !cited.some(({ id }) => id === lead.id)).slice(0, LEADS),
-    forOlderReaders: cited.some(({ grade }) => level(grade) > level(band)),
+    forOlderReaders: cited.some(({ grade }) => bandsAbove(band, grade) > 0),
     simpler: cited.length === 1 ? simpler : null,
     deeper: cited.length === 1 ? deeper : null,
     lookup: null,

@@ -1,33 +1,78 @@
 import { countWords, splitSentences } from '../text/sentences';
+import type { Finding } from './cite';
 import type { Query } from './query';
 import { coverage, type Match } from './ranking/match';
 
 export const ANSWER_WORDS = 90;
 
-/** How much more of the question a later sentence must hold than the opening, to lead the answer. */
+/** How much more of the question a later sentence must hold than an earlier one, to be preferred. */
 const WORTH_SKIPPING = 0.2;
-const HOLDS_DETAIL = 0.75;
-const CUE_BONUS = 0.25;
 
-const LEANS_ON_LAST = /^(?:It|Its|They|Their|He|His|She|Her|This|That|These|Those|Then|So|But|Both|Each|Others?|Such|There|Next|Finally|Instead|However|The (?:other|rest|same|result))\b/;
+/** How much it counts that a sentence names the topic itself, or has the figure that was asked for. */
+const OWN_WORDS = 0.25;
+const FIGURE = 0.25;
 
-/** The sentence to begin with: the first, unless a later one holds the detail that was asked for. */
-export function leadingSentence(query: Query, { sentences, topic }: Match): number {
-  const wantsFigure = query.kind === 'when' || query.kind === 'amount';
-  const scores = sentences.map(
-    ({ credits, hasCue }) => coverage(query, credits, topic) - (wantsFigure && !hasCue ? CUE_BONUS : 0),
-  );
-  const best = Math.max(...scores);
-  return best >= HOLDS_DETAIL ? scores.findIndex((score) => score > best - WORTH_SKIPPING) : 0;
+/** A longer question describes a whole idea, not a detail. */
+const MOST_DETAIL_TERMS = 6;
+
+const LEANS_ON_LAST =
+  /^(?:Its?|Their|He|His|She|Her|This|That|These|Those|So|But|Both|Others?|Such|Next|Finally|Instead|However|The (?:other|rest|same|result))\b|^(?:\S+ ){0,4}(?:[Tt]hey|[Tt]hen|also)\b|\b(?:this|these|exceptions?)\b|\b(?:it|them|too)\.$/;
+
+/** Sentences of a passage, counted from 0: where an answer should start, and what it must reach. */
+export interface Span {
+  start: number;
+  detail: number;
 }
 
-/** Neighbouring sentences from number `lead` on, starting earlier if that one cannot stand alone. */
-export function extract(text: string, lead = 0, mostWords = ANSWER_WORDS): string {
+function findDetail(query: Query, { sentences, topic }: Match): number {
+  const wantsFigure = query.kind === 'when' || query.kind === 'amount';
+  const scores = sentences.map(
+    ({ credits, hasCue }) =>
+      (1 - OWN_WORDS) * coverage(query, credits, topic) +
+      OWN_WORDS * coverage(query, credits) +
+      (wantsFigure && hasCue ? FIGURE : 0),
+  );
+  const best = Math.max(...scores);
+  return Math.max(0, scores.findIndex((score) => score > best - WORTH_SKIPPING));
+}
+
+/** Whether the sentences before the detail are needed too. */
+function needsOpening(query: Query, { asked, names, sentences, topic }: Match, detail: number): boolean {
+  const { kind, terms } = query;
+  const sentence = sentences[detail]!;
+  const isTitleAsked = names.some(({ credits }) => coverage(query, credits) > 0);
+  const repeatsTitle = names.some((name) => name.terms.some((term) => sentence.terms.includes(term)));
+  return (
+    kind === 'compare' ||
+    terms.length > MOST_DETAIL_TERMS ||
+    coverage(query, sentence.credits, topic) < 1 - WORTH_SKIPPING ||
+    // A lesson opens with the answer to its first question.
+    (!!asked[0] && coverage(query, asked[0].credits) > 0.9 && kind !== 'when' && kind !== 'amount' && kind !== 'define') ||
+    (['why', 'how', 'method', 'whether'].includes(kind) && detail < 3) ||
+    // The title may itself be the answer.
+    (['name', 'who', 'where'].includes(kind) && !isTitleAsked && !repeatsTitle)
+  );
+}
+
+/** Leads with the detail that was asked for, when one sentence holds it. */
+export function spanFor(query: Query, match: Match): Span {
+  const detail = findDetail(query, match);
+  return { start: detail > 0 && !needsOpening(query, match, detail) ? detail : 0, detail };
+}
+
+/** Neighbouring sentences that fit, starting earlier if the first could not stand alone. */
+export function extract(text: string, span: Span = { start: 0, detail: 0 }, mostWords = ANSWER_WORDS): string {
   const sentences = splitSentences(text);
-  const wordsIn = (from: number, to: number): number => countWords(sentences.slice(from, to).join(' '));
-  let start = lead;
+  const lengths = sentences.map(countWords);
+  const fits = (from: number, to: number): boolean => lengths.slice(from, to).reduce((sum, words) => sum + words, 0) <= mostWords;
+  let { start } = span;
   let end = sentences.length;
-  while (start > 0 && LEANS_ON_LAST.test(sentences[start]!) && wordsIn(start - 1, lead + 1) <= mostWords) start--;
-  while (end > lead + 1 && wordsIn(start, end) > mostWords) end--;
+  while (start > 0 && LEANS_ON_LAST.test(sentences[start]!) && !sentences[start]!.includes(' is "')) start--;
+  while (start < span.detail && !fits(start, span.detail + 1)) start++;
+  while (end > span.detail + 1 && !fits(start, end)) end--;
   return sentences.slice(start, end).join(' ');
+}
+
+export function findingIn({ id, match }: { id: string; match: Match }, query: Query, mostWords = ANSWER_WORDS): Finding {
+  return { id, quote: ({ text }) => extract(text, spanFor(query, match), mostWords) };
 }

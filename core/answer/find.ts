@@ -1,15 +1,19 @@
+import { keyOf } from '../library/terms';
+import { splitTerms } from '../library/vocabulary';
 import type { SqlReader } from '../ports';
 import type { Question } from './answer';
 import type { Finding } from './cite';
-import { findSides } from './compare';
-import { extract, leadingSentence } from './extract';
+import { compare, sidesOf } from './compare';
+import { ANSWER_WORDS, findingIn } from './extract';
 import { understand, type Query } from './query';
 import { rank, type Ranked } from './ranking/rank';
 import { asksForTranslation, translate } from './translate';
-import { lastQuestion, plainWording } from './wording';
+import { mainQuestion, plainWording } from './wording';
 
-/** In log odds. Part of a question can mean something else, so its answer must be a sure one. */
+/** In log odds. Part of a text can mean something else by itself, so its answer must be a sure one. */
 const SURE_OF_PART = 1.5;
+
+const CLEAR_LEAD = 1.5;
 
 export interface Search {
   query: Query;
@@ -20,31 +24,38 @@ export interface Search {
   isTaught: boolean;
 }
 
-function fromBest(query: Query, { id, match }: Ranked): Finding[] {
-  return [{ id, quote: ({ text }) => extract(text, leadingSentence(query, match)) }];
+/** Georgia is a state and a country. When nothing shows which is meant, both are answered. */
+function isNamesake(best: Ranked, other: Ranked): boolean {
+  const name = ({ card }: Ranked): string => keyOf(splitTerms(card.names[0]?.terms ?? ''));
+  const lead = best.odds + best.preference - other.odds - other.preference;
+  return !!(best.card.hasNamesake ?? other.card.hasNamesake) && name(best) === name(other) && lead < CLEAR_LEAD;
 }
 
 async function search(db: SqlReader, { question, ...asker }: Question): Promise<Search> {
-  const wording = plainWording(question);
-  const query = await understand(db, wording);
+  const typed = plainWording(question);
+  const query = await understand(db, typed);
   const ranked = await rank(db, query, asker);
-  const best = ranked[0]?.answers ? ranked[0] : null;
+  const answering = ranked.filter(({ answers }) => answers);
   const found = (findings: Finding[], isTaught = findings.length > 0): Search => ({ query, ranked, findings, isTaught });
 
-  const translation = await translate(db, query, wording, asker.band);
-  if (translation) return found([translation]);
-  // A word that a lesson merely uses is not translated by it.
-  if (asksForTranslation(query) && !best?.isTopic) return found([]);
+  const translations = await translate(db, { query, typed, ranked }, asker.band);
+  if (translations.length > 0) return found(translations);
 
-  const sides = query.kind === 'compare' && !best?.isComplete && (await findSides(db, query, asker));
-  if (sides && (sides.length > 0 || !best?.isTopic)) return found(sides);
-  return best ? found(fromBest(query, best), best.isTopic || best.explains) : found([]);
+  if (sidesOf(query).length > 0) return found(await compare(db, query, answering, asker));
+
+  const best = answering[0];
+  // A word that a lesson merely uses is not translated by it.
+  if (!best || (asksForTranslation(query) && !best.isTopic)) return found([]);
+  const namesake = answering.slice(1).find((other) => isNamesake(best, other));
+  return namesake
+    ? found([best, namesake].map((passage) => findingIn(passage, query, ANSWER_WORDS / 2)))
+    : found([findingIn(best, query)], best.teaches);
 }
 
-/** Looks for the whole text's answer, and then for that of the question at its end. */
+/** Looks for the whole text's answer, and then for that of its main question. */
 export async function findInLibrary(db: SqlReader, asked: Question): Promise<Search> {
   const whole = await search(db, asked);
-  const question = whole.findings.length === 0 && lastQuestion(asked.question);
+  const question = whole.findings.length === 0 && mainQuestion(asked.question);
   if (!question) return whole;
   const part = await search(db, { ...asked, question });
   const [best] = part.ranked;

@@ -6,6 +6,7 @@ import { findEntry, lookUp } from '../words/dictionary';
 import type { Entry } from '../words/entry';
 import { lookUpIdiom } from '../words/idioms';
 import { slipCost } from '../words/slips';
+import { soundKeys } from '../words/speller';
 import { plainAnswer, type Answer } from './answer';
 import type { Query } from './query';
 import { isOutsideBooks } from './ranking/questionFeatures';
@@ -47,7 +48,8 @@ function describe({ word, senses }: Entry, wanted: Wanted): string | null {
     const label = wanted === 'synonyms' ? 'Other words for' : 'The opposite of';
     return words.length > 0 ? `${label} “${word}”: ${words.join(', ')}.` : null;
   }
-  return senses
+  const nouns = senses.filter(({ partOfSpeech }) => wanted === 'thing' && partOfSpeech === 'noun');
+  return (nouns.length > 0 ? nouns : senses)
     .slice(0, SENSES)
     .map(({ spelling, partOfSpeech, definition }) => `${spelling} (${partOfSpeech}): ${definition}`)
     .join('\n');
@@ -56,7 +58,9 @@ function describe({ word, senses }: Entry, wanted: Wanted): string | null {
 async function correctedEntry(db: SqlReader, typed: string): Promise<Entry | null> {
   if (typed.length < SHORTEST_CORRECTED || typed.includes(' ')) return null;
   const { entry } = await lookUp(db, typed);
-  return entry && slipCost(typed, entry.word.toLowerCase()) <= typed.length / 7 ? entry : null;
+  const meant = entry?.word.toLowerCase() ?? '';
+  const soundsSame = soundKeys(typed)[0] === soundKeys(meant)[0];
+  return soundsSame && slipCost(typed, meant) <= typed.length / 7 ? entry : null;
 }
 
 /** Whether the library teaches this topic only to older students. */

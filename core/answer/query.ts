@@ -1,27 +1,26 @@
+import { withoutFrame } from '../library/frame';
 import { languagesIn } from '../library/languages';
 import { kindOf, type QuestionKind } from '../library/questionKind';
-import { compoundAt, isSmall, joinCompounds, stemOf } from '../library/terms';
+import { compoundAt, isSmall, joinCompounds, keyOf, stemOf } from '../library/terms';
 import { lookUpStems, splitTerms, type Known } from '../library/vocabulary';
 import type { SqlReader } from '../ports';
-import { unknownWords } from '../words/speller';
-import { respell, type Spelling } from './spelling';
+import { findMisspelt, type Spelling } from './spelling';
 
 const MOST_TERMS = 20;
-const MOST_RESPELLED = 3;
 
-/** The weight of a word that the library has never seen. */
-const UNSEEN_WEIGHT = 8;
+/** What is assumed of a word that the library has never seen. */
+const UNSEEN = { weight: 8, topical: 0.3, proper: 0, lessons: 0, articles: 0, kin: '', near: '' };
 
 /** The share of a match that another term earns in place of the one asked for. */
-const CREDIT = { otherSpelling: 0.95, kin: 0.7, near: 0.5 };
+const CREDIT = { otherSpelling: 0.95, kin: 0.7, near: 0.55 };
 
 /** Small words that only frame a question, even one about small words such as "its or it's". */
-const FRAME = /^(?:what|when|how|which|do|does|is|are|the|i|you|and|or|in)$/;
-const ABOUT_WORDS = /^(?:use|mean|vs|difference|between|one|word|spell)$/;
+const FRAMING = /^(?:what|when|how|which|do|does|is|are|the|i|you|and|or|in)$/;
+const ABOUT_WORDS = /^(?:use|one|word|spell)$/;
 
-const FOCUS = /\b(?:which|what(?: is this| are (?:these|such))?|how many) (?:(?:kind|type|sort|form|part) of )?((?:\w+ ?){1,2})/g;
+const FOCUS = /\b(?:which|what(?: is this| are (?:these|such))?|how many) (?:(?:kind|type|sort|form|part) of )?(\w+)(?: (\w+))?/g;
 
-export interface QueryTerm extends Pick<Known, 'term' | 'weight' | 'lessons' | 'articles'> {
+export interface QueryTerm extends Known {
   /** Terms to search for: this one, and any other that a misspelling may have meant. */
   spellings: string[];
   /** Every term that matches it, with the share of a match that each earns. */
@@ -43,34 +42,21 @@ export interface Query {
   kind: QuestionKind;
   /** The terms that tell its topic, in order. */
   terms: QueryTerm[];
+  /** The `keyOf` those terms. */
+  key: string;
   /** All its terms, small ones too. */
   wording: Set<string>;
   languages: string[];
 }
 
-function creditsFor({ term, kin, near }: Known, spellings: string[]): Map<string, number> {
-  return new Map([
-    ...splitTerms(near).map((other) => [other, CREDIT.near] as const),
-    ...splitTerms(kin).map((other) => [other, CREDIT.kin] as const),
-    ...spellings.map((other) => [other, CREDIT.otherSpelling] as const),
-    [term, 1],
+function toTerm(known: Known, guesses: Spelling[] | undefined): Omit<QueryTerm, 'follows' | 'isFocus'> {
+  const spellings = [...new Set([known.term, ...(guesses ?? []).flatMap((guess) => guess.known?.term ?? [])])];
+  const credits = new Map([
+    ...splitTerms(known.near).map((other) => [other, CREDIT.near] as const),
+    ...splitTerms(known.kin).map((other) => [other, CREDIT.kin] as const),
+    ...spellings.map((other) => [other, other === known.term ? 1 : CREDIT.otherSpelling] as const),
   ]);
-}
-
-function unseen(word: string): Known {
-  const stem = stemOf(word);
-  return { stem, term: stem, word, weight: UNSEEN_WEIGHT, lessons: 0, articles: 0, kin: '', near: '' };
-}
-
-/** The misspelt words, each with what it may have meant. */
-async function findMisspelt(db: SqlReader, words: string[], vocabulary: Map<string, Known>): Promise<Map<string, Spelling[]>> {
-  const doubtful = [...new Set(words)].filter((word) => {
-    const { lessons = 0, articles = 0 } = vocabulary.get(stemOf(word)) ?? {};
-    return lessons === 0 && articles < 3 && /^[a-z]{3,}$/.test(word) && !isSmall(word);
-  });
-  const misspelt = doubtful.length > 0 ? await unknownWords(db, doubtful) : [];
-  const spellings = await Promise.all(misspelt.slice(0, MOST_RESPELLED).map((word) => respell(db, word)));
-  return new Map(misspelt.map((word, at) => [word, spellings[at] ?? []]));
+  return { ...known, spellings, credits, isNonsense: guesses?.length === 0, slips: guesses?.[0]?.cost ?? 0 };
 }
 
 /** `wording` is a question's `plainWording`. */
@@ -82,40 +68,32 @@ export async function understand(db: SqlReader, wording: string): Promise<Query>
     const known = vocabulary.get(stemOf(joined));
     return !!known?.lessons && known.word.replace(/s$/, '') === joined.replace(/s$/, '');
   });
-  const misspelt = await findMisspelt(db, typed, vocabulary);
-  const words = typed.map((word) => misspelt.get(word)?.[0]?.word ?? word);
-  const text = words.join(' ');
+  const misspelt = await findMisspelt(db, withoutFrame(typed).filter((word) => !isSmall(word)), vocabulary);
+  const corrected = typed.map((word) => misspelt.get(word)?.[0]?.word ?? word);
+  const text = corrected.join(' ');
+  const words = withoutFrame(corrected);
 
   const isAboutSmallWords = words.every((word) => isSmall(word) || ABOUT_WORDS.test(word)) && /\b(?:vs|or|and|use)\b/.test(text);
-  const tells = (word: string): boolean => (isAboutSmallWords ? !FRAME.test(word) : !isSmall(word)) && word !== 'vs';
-  const focus = [...text.matchAll(FOCUS)].map(([, phrase]) => phrase!.trim().split(' ')).filter(([first]) => !isSmall(first!)).flat();
+  const tells = (word: string): boolean => !(isAboutSmallWords ? FRAMING.test(word) : isSmall(word));
+  const focus = [...text.matchAll(FOCUS)].flatMap(([, first, second]) => (isSmall(first!) ? [] : [first, second]));
 
   const terms = new Map<string, QueryTerm>();
-  words.forEach((word, at) => {
-    const guesses = misspelt.get(typed[at]!);
-    const known = guesses?.[0]?.known ?? vocabulary.get(stemOf(word)) ?? unseen(word);
-    if (!tells(word) || terms.has(known.term)) return;
-    const spellings = [...new Set([known.term, ...(guesses ?? []).flatMap((guess) => (isSmall(guess.word) ? [] : guess.known!.term))])];
-    terms.set(known.term, {
-      term: known.term,
-      weight: known.weight,
-      lessons: known.lessons,
-      articles: known.articles,
-      spellings,
-      credits: creditsFor(known, spellings),
-      follows: at > 0 && tells(words[at - 1]!),
-      isFocus: focus.includes(word),
-      isNonsense: guesses?.length === 0,
-      slips: guesses?.[0]?.cost ?? 0,
-    });
-  });
+  for (const [at, word] of words.entries()) {
+    const guesses = misspelt.get(typed[corrected.indexOf(word)]!);
+    const stem = stemOf(word);
+    const known = guesses?.[0]?.known ?? vocabulary.get(stem) ?? { ...UNSEEN, stem, term: stem };
+    if (!tells(word) || terms.has(known.term)) continue;
+    const follows = at > 0 && tells(words[at - 1]!);
+    terms.set(known.term, { ...toTerm({ ...known, word }, guesses), follows, isFocus: focus.includes(word) });
+  }
 
   const heaviest = [...terms.values()].sort((a, b) => b.weight - a.weight).slice(0, MOST_TERMS);
   return {
     text,
-    kind: kindOf(words),
-    languages: languagesIn(words),
+    kind: kindOf(corrected),
     terms: [...terms.values()].filter((term) => heaviest.includes(term)),
+    key: keyOf(heaviest.map(({ term }) => term)),
     wording: new Set([...terms.keys(), ...words.filter(isSmall)]),
+    languages: languagesIn(corrected),
   };
 }

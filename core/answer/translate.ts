@@ -1,17 +1,17 @@
-import { GRADE_BANDS, type GradeBand } from '@chalkpack/schemas/school';
+import type { GradeBand } from '@chalkpack/schemas/school';
+import { bandsAbove } from '../library/bands';
 import { glossKey, type GlossSide } from '../library/glosses';
 import { LANGUAGES } from '../library/languages';
 import { fitFor } from '../library/passage';
 import type { SqlReader } from '../ports';
-import { unknownWords } from '../words/speller';
-import type { Finding } from './cite';
+import { TOP, type Finding } from './cite';
 import { extract } from './extract';
 import type { Query } from './query';
+import type { Ranked } from './ranking/rank';
 
 const GLOSS_WORDS = 40;
 
 const LANGUAGE = `(?:${LANGUAGES.join('|')})`;
-const NAMES_LANGUAGE = new RegExp(`\\b(?:in|to|into|from) (${LANGUAGE})$|\\b(${LANGUAGE})\\b`);
 const HOW_TO_SAY = '(?:how (?:(?:do|would|can) (?:you|i|we|they)|to) )?(?:say|spell|write)(?: the word)?';
 
 /** Wordings that can only be asking for a translation. Each captures the English. */
@@ -41,29 +41,46 @@ export function asksForTranslation({ text }: Query): boolean {
   return captured(TO_FOREIGN, text) !== undefined;
 }
 
-async function findGloss(db: SqlReader, side: GlossSide, phrase: string, language: string | null, band: GradeBand): Promise<Finding | null> {
-  const rows = await db.all<{ id: string; grade: GradeBand; sentence: number }>(
-    `SELECT id, grade, sentence FROM glosses JOIN passages USING (number)
-     WHERE ${side}_key = ? AND language = coalesce(?, language) AND ${fitFor(band)}
-     ORDER BY kind DESC, sentence`,
-    [glossKey(side, phrase), language],
-  );
-  const distance = ({ grade }: { grade: GradeBand }): number => Math.abs(GRADE_BANDS.indexOf(grade) - GRADE_BANDS.indexOf(band));
-  const [best] = rows.sort((a, b) => distance(a) - distance(b));
-  return best ? { id: best.id, quote: ({ text }) => extract(text, best.sentence, GLOSS_WORDS) } : null;
+interface Gloss {
+  id: string;
+  grade: GradeBand;
+  sentence: number;
 }
 
-/** The sentence that translates what was asked for. `typed` is the wording before any respelling. */
-export async function translate(db: SqlReader, { text }: Query, typed: string, band: GradeBand): Promise<Finding | null> {
-  const named = [...text.matchAll(new RegExp(NAMES_LANGUAGE, 'g'))].at(-1);
-  const language = named?.[1] ?? named?.[2] ?? null;
-  const english = captured([...TO_FOREIGN, MAYBE_TO_FOREIGN], text);
-  const found = english && (await findGloss(db, 'english', english, language, band));
-  if (found) return found;
+async function findGloss(db: SqlReader, side: GlossSide, phrase: string, language: string | null, band: GradeBand): Promise<Gloss[]> {
+  const key = glossKey(side, phrase);
+  // Failing the very word, its singular or plural will do.
+  const rows = await db.all<Gloss & { isExact: number }>(
+    `SELECT id, grade, sentence, ${side}_key = ?1 AS isExact FROM glosses JOIN passages USING (number)
+     WHERE ${side}_key IN (?1, ?1 || 's', rtrim(?1, 's')) AND (${side}_key = ?1 OR ?3)
+       AND language = coalesce(?2, language) AND ${fitFor(band)}
+     ORDER BY kind DESC, sentence`,
+    [key, language, Number(side === 'english' && key.length > 3)],
+  );
+  const distance = ({ grade }: Gloss): number => Math.abs(bandsAbove(band, grade));
+  return rows.sort((a, b) => b.isExact - a.isExact || distance(a) - distance(b)).slice(0, 1);
+}
+
+function toFindings(glosses: Gloss[]): Finding[] {
+  const mostWords = glosses.length > 1 ? 0 : GLOSS_WORDS;
+  return glosses
+    .filter((gloss, at) => glosses.findIndex(({ id, sentence }) => id === gloss.id && sentence === gloss.sentence) === at)
+    .map(({ id, sentence }) => ({ id, quote: ({ text }) => extract(text, { start: sentence, detail: sentence }, mostWords) }));
+}
+
+/** The sentences that translate what was asked for. `typed` is the wording before any respelling. */
+export async function translate(db: SqlReader, { query, typed, ranked }: { query: Query; typed: string; ranked: Ranked[] }, band: GradeBand): Promise<Finding[]> {
+  const { text, languages } = query;
+  // In "French fries in Spanish", the last one named is the one wanted.
+  const language = text.split(' ').findLast((word) => languages.includes(word)) ?? null;
+  const english = captured([...TO_FOREIGN, MAYBE_TO_FOREIGN], text)?.replace(/^its /, 'it is ');
+  for (const phrases of english ? [[english], english.split(' and ').slice(0, TOP)] : []) {
+    const glosses = await Promise.all(phrases.map((phrase) => findGloss(db, 'english', phrase, language, band)));
+    if (glosses.every(([gloss]) => gloss)) return toFindings(glosses.flat());
+  }
 
   const foreign = captured(TO_ENGLISH, typed);
-  if (!foreign) return null;
-  // Unless the question says otherwise, "pain" and "gift" are English.
-  const isForeign = language || /english$|^translate/.test(text) || (await unknownWords(db, foreign.split(' '))).length > 0;
-  return isForeign ? findGloss(db, 'foreign', foreign, language, band) : null;
+  // "Pain" and "gift" are English unless the question says otherwise. "Adios" is met only in language lessons.
+  const isForeign = language || /english$|^translate/.test(text) || ranked.every(({ subject, match }) => subject === 'languages' || !match.found.every((credit) => credit === 1));
+  return foreign && isForeign ? toFindings(await findGloss(db, 'foreign', foreign, language, band)) : [];
 }

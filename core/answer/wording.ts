@@ -24,16 +24,16 @@ const DUE = '(?: (?:is )?due)?(?: (?:tomorrow|today|tonight|next week|on \\w+day
 const OPENING = anyOf(
   /^(?:hi|hey|hello|yo|ok|okay|um+|uh+|so|wait|but|and|also|bro|omg|please|sorry|chalkpack|(?:quick |i have a )?question)\b(?! (?:in|vs|or|marks?|words?)\b)/,
   /^(?:can|could|will|would) (?:you|someone) (?:please )?(?=tell|explain|show|help|teach|give|describe|define|list|name|remind|summar)/,
-  /^(?:(?:tell|teach|show|give|remind) (?:me|us)(?: (?:some |a few )?(?:more|facts|info|information|all|everything))?(?: about| on)?|explain(?: to me)?|describe|(?:some |fun )?(?:facts|info|information) (?:about|on))\b/,
+  /^(?:(?:tell|teach|show|give|remind) (?:me|us)(?: (?:some |a few )?(?:more|facts|info|information|all|everything))?(?: about| on)?|explain(?: to me)?|describe|(?:i (?:need|want) )?(?:some |fun )?(?:facts|info|information) (?:about|on))\b/,
   /^(?:i need )?help(?: me)?(?: (?:with|on|understand|learn))?\b/,
-  /^i (?:still |really |just )?(?:(?:do|can) not (?:really )?(?:get|understand|know|remember)|forgo?e?t|wonder|was wondering|am (?:so )?(?:confused|stuck) (?:about|on|by|with)|(?:want|need|would like) to (?:know|learn|understand)(?: about)?)\b/,
-  /^(?:do you know|does any(?:one|body) know|true or false|(?:my|our) teacher (?:asked(?: us| me)?|wants to know))\b/,
+  /^i (?:still |really |just )?(?:(?:(?:do|can) not|never) (?:really )?(?:get|understand|know|remember)|forgo?e?t|wonder|was wondering|am (?:so )?(?:confused|stuck) (?:about|on|by|with)|(?:want|need|would like) to (?:know|learn|understand)(?: about)?)\b/,
+  /^(?:do you know|does any(?:one|body) know|true or false|what is the deal with|(?:my|our) teacher (?:asked(?: us| me)?|wants to know))\b/,
   new RegExp(`^(?:(?:i|we) (?:have|got) an?|(?:this is )?for (?:my|our|an?)) ${SCHOOLWORK}${DUE}(?: on| about)?\\b`),
 );
 
 const CLOSING = anyOf(
-  /\b(?:please|thanks|thank you|lol|again|anyways?|or what|asap|(?:to|for) me|for (?:kids|dummies|school)|help(?: me)?(?= please)|please help(?: me)?)$/,
-  /\b(?:in (?:simple|easy|plain) (?:words|terms|english)|simply|like i am (?:\d+|five)|step by step|i (?:do not get it|forgot|am confused))$/,
+  /(?<!\b(?:for|say|spell|of|is|define) )\b(?:please|thanks|thank you|lol|again|anyways?|or what|asap|(?:to|for) me|for (?:kids|dummies|school)|help(?: me)?(?= please)|please help(?: me)?)$/,
+  /\b(?:in (?:simple|easy|plain) (?:words|terms|english)|simply|like i am (?:\d+|five)|step by step|i (?:(?:do not|never) (?:get|understand) (?:it|them|this)|forgot|am confused))$/,
   new RegExp(`\\b(?:(?:its |it is )?for (?:my |our )${SCHOOLWORK}|for homework|(?:i|we) have an? ${SCHOOLWORK})${DUE}$`),
 );
 
@@ -65,8 +65,13 @@ export function plainWording(question: string): string {
     .trim();
 }
 
-/** The last question in a text that says other things first. */
-export function lastQuestion(text: string): string | undefined {
+const POINTS_BACK = /\b(?:its?|they|them|their|he|she|his|her|this|that|these|those|such|which)\b|^what \w+ the \w+$/i;
+
+/** The first of two joined questions, or one that follows other talk and can stand alone. */
+export function mainQuestion(text: string): string | undefined {
+  const first = /^(.{8,200}?)(?:\?| and) (?:wh(?:at|o|y|en|ere)|how)\b/i.exec(text)?.[1];
+  if (first) return first;
   const questions = text.slice(-LONGEST).matchAll(/(?:[.!?,:\n]|\b(?:so|but))\s*((?:wh(?:at|o|y|en|ere|ich)|how)[^.!?\n]+)/gi);
-  return [...questions].at(-1)?.[1];
+  const last = [...questions].at(-1)?.[1];
+  return last && !POINTS_BACK.test(last) ? last : undefined;
 }

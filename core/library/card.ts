@@ -15,6 +15,12 @@ export interface Card {
   sentences: string[];
   /** Terms that some sentence explains, as in "… is called the numerator". */
   explains: string;
+  /** The `keyOf` each whole thing that it names or explains. */
+  defines: string;
+  /** Its title has a qualifier, so something else goes by the same name. */
+  hasNamesake?: true;
+  /** Those of its names' terms that end in "-ing", since "rounding" is not "a round". */
+  gerunds: string;
   /** The terms of the unit's name, and of a qualifier as in "Mole (animal)". */
   context: string;
 }

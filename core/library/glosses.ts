@@ -1,5 +1,5 @@
 import { fold } from '../text/fold';
-import { termsOf } from './terms';
+import { wordsOf } from './terms';
 
 const ARTICLE = {
   english: /^(?:an?|the|to) (?=\S)/,
@@ -8,7 +8,7 @@ const ARTICLE = {
 
 export type GlossSide = keyof typeof ARTICLE;
 
-/** What one side of a word pair is filed under: "the dogs" as "dog", "el perro" as "perro". */
+/** What one side of a word pair is filed under: "the dog" as "dog", "el perro" as "perro". */
 export function glossKey(side: GlossSide, phrase: string): string {
-  return termsOf(fold(phrase).replace(ARTICLE[side], '')).join('');
+  return wordsOf(fold(phrase).replace(ARTICLE[side], '')).join('');
 }

@@ -17,8 +17,8 @@ const SMALL = new Set(
 /** Things written in several ways, and signs that are asked for by name. */
 const REWRITES: [RegExp, string][] = [
   [/\bu\.s\.(?:a\b)?|\busa\b|\bunited states of america\b/g, ' united states '],
-  [/\bww ?(?:2|ii)\b|\b(?:second|2nd) world war\b/g, 'world war 2'],
-  [/\bww ?[1i]\b|\b(?:first|1st) world war\b|\bworld war i\b/g, 'world war 1'],
+  [/\bww ?(?:2|ii)\b|\b(?:second|2nd) world war\b|\bworld war (?:2|ii|two)\b/g, 'world war ww2'],
+  [/\bww ?[1i]\b|\b(?:first|1st) world war\b|\bworld war (?:1|i|one)\b/g, 'world war ww1'],
   [/\b(vitamin|letter) ([ai])\b(?! (?:vowel|consonant))/g, '$1 $2$2'],
   [/\bcan'?t\b|\bcannot\b/g, 'can not'],
   [/\b(do|does|did|is|are|was|were|has|have|would|could|should)n'?t\b/g, '$1 not'],

@@ -1,14 +1,20 @@
 import type { SqlReader } from '../ports';
 
+export interface Traits {
+  /** How much it says of a question's topic: its rarity, times how often answers repeat it. */
+  weight: number;
+  /** The share of its passages that dwell on it, and the share that give it a capital. */
+  topical: number;
+  proper: number;
+}
+
 /** What the library knows of a stem. */
-export interface Known {
+export interface Known extends Traits {
   stem: string;
   /** What it is indexed as. "Wrote" and "write" share a term, as do "big" and "large". */
   term: string;
   /** Its commonest spelling. */
   word: string;
-  /** How much it says of a question's topic: its rarity, times how often answers repeat it. */
-  weight: number;
   /** How many lessons and entries hold it, and how many passages of outside text. */
   lessons: number;
   articles: number;
@@ -19,7 +25,7 @@ export interface Known {
 
 export async function lookUpStems(db: SqlReader, stems: string[]): Promise<Map<string, Known>> {
   const rows = await db.all<Known>(
-    `SELECT stem, term, word, weight, lessons, articles, kin, near
+    `SELECT stem, term, word, weight, topical, proper, lessons, articles, kin, near
      FROM vocabulary WHERE stem IN (SELECT value FROM json_each(?))`,
     [JSON.stringify(stems)],
   );

@@ -1,6 +1,7 @@
 import { countWords, splitSentences } from '@chalkpack/core/text/sentences';
 import { basename } from 'node:path';
 import { passageId, type Draft, type TextFile } from '../library/draft';
+import { inSentence } from '../library/facts/countries';
 import { articlePassages } from './article';
 import { readTextFiles } from './files';
 import { htmlLines } from './html';
@@ -40,7 +41,7 @@ const FACTS: Record<string, Record<string, string>> = {
   'People of @': {
     'The languages spoken in @ are': 'People and Society/Languages',
     'The religions of @ are': 'People and Society/Religions',
-    'The largest cities of @, by people, are': 'People and Society/Major urban areas - population',
+    'The people in the largest cities of @ number': 'People and Society/Major urban areas - population',
   },
   'Economy of @': {
     'The natural resources of @ are': 'Geography/Natural resources',
@@ -93,7 +94,7 @@ function profilePassages(file: TextFile): Draft[] {
   const topics = Object.entries(FACTS).map(([title, facts]) => {
     const sentences = Object.entries(facts).flatMap(([start, path]) => {
       const end = fact(profile, path);
-      return end ? `${start.replace('@', name)} ${end}.` : [];
+      return end ? `${start.replace('@', inSentence(name))} ${end}.` : [];
     });
     return { title, paragraphs: [sentences] };
   });

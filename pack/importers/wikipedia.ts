@@ -28,11 +28,16 @@ function mend(paragraph: string): string {
     .replace(/(\d\s?km)(?= \([\d,.]+\ssq\smi\))/g, '$1²');
 }
 
+/** A sentence that is broken only inside its brackets is kept without them. */
+function soundForm(sentence: string): string[] {
+  return isSound(sentence) ? [sentence] : [sentence.replace(/ ?\([^()]*\)/g, '')].filter(isSound);
+}
+
 function soundParagraphs(text: string): string[][] {
   return text
     .split(/\r?\n/)
     .filter((paragraph) => !isSpoiled(paragraph))
-    .map((paragraph) => splitSentences(mend(paragraph)).filter(isSound))
+    .map((paragraph) => splitSentences(mend(paragraph)).flatMap(soundForm))
     .filter((sentences) => sentences.length > 0);
 }
 

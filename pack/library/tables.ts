@@ -11,7 +11,8 @@ import { findLinks, type Linkable } from './index/links';
 import { read } from './index/reading';
 import type { Relations } from './index/relations';
 import { vocabularyRows, type Usage } from './index/vocabulary';
-import { Tally, termWeights } from './index/weights';
+import { Tally } from './index/tally';
+import { termTraits } from './index/weights';
 import { remembering } from './remembering';
 
 // The indexes hold our own terms, not text. Outside text has its own, so that a question that a
@@ -29,7 +30,7 @@ const TABLES = `
   ) WITHOUT ROWID;
   CREATE TABLE vocabulary (
     stem TEXT PRIMARY KEY, term TEXT, word TEXT, sound TEXT, kin TEXT, near TEXT,
-    weight REAL, lessons INTEGER, articles INTEGER
+    weight REAL, topical REAL, proper REAL, lessons INTEGER, articles INTEGER
   ) WITHOUT ROWID;
   CREATE INDEX vocabulary_by_term ON vocabulary (term);
   CREATE INDEX vocabulary_by_word ON vocabulary (word);
@@ -46,7 +47,8 @@ type Insert = (table: string, ...values: SqlValue[]) => void;
 function writeRows(insert: Insert, drafts: Draft[], relations: Relations): void {
   const lessons = new Map(drafts.filter(({ kind }) => kind !== 'article').map((draft) => [draft, read(draft)]));
   const lexicon = makeLexicon([...lessons.values()]);
-  const weightOf = remembering(termWeights([...lessons.values()], lexicon));
+  const traitsOf = remembering(termTraits([...lessons.values()], lexicon));
+  const weightOf = (term: string): number => traitsOf(term).weight;
   const usage: Usage = { words: new Tally(), lessons: new Tally(), articles: new Tally() };
   const sources = new Map<string, number>();
   const linkable: Linkable[] = [];
@@ -82,7 +84,8 @@ function writeRows(insert: Insert, drafts: Draft[], relations: Relations): void 
   }
 
   for (const { stem, term, word, sound, kin, near } of vocabularyRows(usage, lexicon, relations)) {
-    const counts = [weightOf(term), usage.lessons.of(term), usage.articles.of(term)];
+    const { weight, topical, proper } = traitsOf(term);
+    const counts = [weight, topical, proper, usage.lessons.of(term), usage.articles.of(term)];
     insert('vocabulary', stem, term, word, sound, kin, near, ...counts);
   }
   for (const [place, { number, target, relation }] of findLinks(linkable, weightOf).entries()) {

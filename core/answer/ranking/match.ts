@@ -16,6 +16,8 @@ export interface Match {
   asked: LineMatch[];
   sentences: (LineMatch & { hasCue: boolean })[];
   explains: Credits;
+  /** It names or explains the very thing that the question is about. */
+  defines: boolean;
   /** The names and the context together: what any sentence may take as said. */
   topic: Credits;
   /** Anywhere at all. */
@@ -77,6 +79,6 @@ export function matcher(query: Query): (card: Card) => Match {
     });
     const topic = union(size, [...names, matchLine(card.context)].map(({ credits }) => credits));
     const found = union(size, [topic, ...[...asked, ...sentences].map(({ credits }) => credits)]);
-    return { names, asked, sentences, topic, found, explains: matchLine(card.explains).credits, inOrder };
+    return { names, asked, sentences, topic, found, explains: matchLine(card.explains).credits, defines: splitTerms(card.defines).includes(query.key), inOrder };
   };
 }

@@ -1,4 +1,5 @@
-import { GRADE_BANDS, type GradeBand } from '@chalkpack/schemas/school';
+import type { GradeBand } from '@chalkpack/schemas/school';
+import { bandsAbove } from '../../library/bands';
 import { CUES, type Phrase } from '../../library/card';
 import { languagesIn } from '../../library/languages';
 import type { Candidate } from '../candidates';
@@ -6,7 +7,7 @@ import type { Query } from '../query';
 import { coverage, union, weightOf, type Credits, type LineMatch, type Match } from './match';
 
 /** Terms that pick one thing out of a set, so that the rest of the set is the wrong answer. */
-const SELECTS = /^\d|(?:[^r]est|first|second|third|last|most|least|[^oarnu]th|fourth|enth)$/;
+const SELECTS = /\d|(?:[^r]est|first|second|third|last|most|least|[^oarnu]th|fourth|enth)$/;
 
 function best(values: number[]): number {
   return Math.max(0, ...values);
@@ -33,8 +34,12 @@ function phraseFeatures(query: Query, { card }: Candidate, match: Match): Record
     nameFit: best(names.map(({ fit }) => fit)),
     titleFit: names[0]?.fit ?? 0,
     nameBoth,
+    defines: Number(match.defines),
     nameExact: Number(nameBoth > 0.9),
     namesWhatToDefine: query.kind === 'define' ? nameBoth : 0,
+    // A question that describes a thing to ask its name does not hold that name.
+    isNameGiven: query.kind === 'name' || query.kind === 'who' ? (names[0]?.fit ?? 0) ** 2 : 0,
+    formMissed: query.kind === 'define' && query.terms.some(({ word, term }) => /ings?$/.test(word) !== card.gerunds.split(' ').includes(term)) ? nameBoth : 0,
     askedCover: best(asked.map(({ cover }) => cover)),
     askedFit: best(asked.map(({ fit }) => fit)),
     askedBoth,
@@ -49,6 +54,9 @@ function bodyFeatures(query: Query, { sentences, topic, explains }: Match): Reco
   const withTopic = lines.map((line) => coverage(query, line, topic));
   const cued = best(withTopic.filter((_, at) => sentences[at]!.hasCue));
   const repeats = query.terms.map((_, at) => Math.min(3, lines.filter((line) => line[at]! > 0.6).length) / 3);
+  const fits = sentences.map(({ credits, terms }) => Math.min(1, credits.reduce((sum, credit) => sum + credit) / (terms.length || 1)));
+  const weights = query.terms.map(({ weight }) => weight);
+  const rarest = Math.max(0, weights.indexOf(best(weights)));
   const needsCue = query.kind in CUES && query.kind !== 'name';
   return {
     bodyCover: coverage(query, union(query.terms.length, lines)),
@@ -56,6 +64,11 @@ function bodyFeatures(query: Query, { sentences, topic, explains }: Match): Reco
     sentenceCover: best(lines.map((line) => coverage(query, line))),
     sentenceAndTopicCover: best(withTopic),
     windowCover: best(lines.map((line, at) => coverage(query, line, lines[at + 1] ?? line, topic))),
+    openingFit: fits[0] ?? 0,
+    sentenceFit: best(fits.map((fit, at) => fit * withTopic[at]!)),
+    nameCueMissing: query.kind === 'who' || query.kind === 'where' ? best(withTopic) - cued : 0,
+    explainsRarest: explains[rarest]!,
+    opensWithRarest: Number(sentences.some(({ terms }) => terms[0] === query.terms[rarest]!.term)),
     repeats: coverage(query, repeats),
     explains: query.kind === 'define' ? coverage(query, explains) : 0,
     cueCover: cued,
@@ -69,6 +82,7 @@ function wholeFeatures(query: Query, match: Match): Record<string, number> {
   const { terms } = query;
   const missed = terms.map(({ weight }, at) => weight * (1 - found[at]!));
   const joined = terms.map(({ follows }, at) => Number(follows && found[at]! > 0 && found[at - 1]! > 0));
+  const topical = (credits: Credits): number => weightOf(query, credits.map((credit, at) => credit * terms[at]!.topical));
   const focus = (credits: Credits): number => best(terms.map(({ isFocus }, at) => (isFocus ? credits[at]! : 0)));
   return {
     cover: coverage(query, found),
@@ -77,6 +91,11 @@ function wholeFeatures(query: Query, match: Match): Record<string, number> {
     foundWeight: Math.log1p(weightOf(query, found)) / 3,
     missedWeight: Math.log1p(weightOf(query) - weightOf(query, found)) / 3,
     worstMiss: best(missed) / 8,
+    topicMissed: best(missed.map((weight, at) => weight * terms[at]!.topical)) / 3,
+    topicalCover: topical(found) / topical(found.map(() => 1)),
+    properMissed: best(terms.map(({ proper }, at) => proper * (1 - found[at]!))),
+    // "The Spanish Civil War" is not "the Civil War".
+    modifierMissed: best(terms.map(({ follows }, at) => (follows && at > 0 ? match.topic[at]! * (1 - found[at - 1]!) : 0))) / Math.sqrt(terms.length),
     lastMissed: 1 - found.at(-1)!,
     selectorMissed: best(terms.map(({ term }, at) => (SELECTS.test(term) ? 1 - found[at]! : 0))),
     inOrder: coverage(query, match.inOrder),
@@ -89,7 +108,7 @@ function wholeFeatures(query: Query, match: Match): Record<string, number> {
 /** What ranking knows of how one passage suits a question. Each figure runs from 0 to about 1. */
 export function passageFeatures(query: Query, band: GradeBand, candidate: Candidate, match: Match): Record<string, number> {
   const { id, kind, grade, subject } = candidate;
-  const above = GRADE_BANDS.indexOf(grade) - GRADE_BANDS.indexOf(band);
+  const above = bandsAbove(band, grade);
   const language = subject === 'languages' && languagesIn(match.names[0]?.terms ?? [])[0];
   return Object.assign(phraseFeatures(query, candidate, match), bodyFeatures(query, match), wholeFeatures(query, match), {
     sameBand: Number(above === 0 && kind === 'lesson'),

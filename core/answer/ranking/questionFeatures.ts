@@ -5,6 +5,7 @@ import { coverage, weightOf } from './match';
 /** Wording that points away from any book: to the asker's life, the present, a class or a taste. */
 const OUTSIDE_BOOKS = {
   mine: /\b(?:my|our|mine)\b/,
+  aboutMine: /^(?:(?:what|who|where|when|how \w+) (?:is|are|was)|is) my\b|^(?:are|do|can|did) you\b|\b(?:day|time|date|year|month) is it\b/,
   aboutMe: /\b(?:(?:did|will|am|was|have) (?:i|we)|are we|do (?:i|we) have(?! to)|should i|i (?:got|get)|me|(?:are|were|did|will) you|do you (?:like|think|have|love|want)|your (?:name|favou?rite))\b/,
   now: anyOf(
     /\b(?:todays?|tonights?|tomorrows?|yesterdays?|now|currently|latest|newest|trending|near me|here|outside$|so far|yet$)\b/,
@@ -13,7 +14,7 @@ const OUTSIDE_BOOKS = {
   ),
   classroom: anyOf(
     /\b(?:mr|mrs|ms|miss|teachers?|professor|prof|coach|principal of|homework|due|worksheet|syllabus|locker|password|answer key|answers (?:to|for))\b/,
-    /\b(?:page|question|number|problem|chapter|unit|lesson|week|sentence|exercise) \d|\b(?:what|which) (?:page|room|time (?:is|does|do))\b|\bon the (?:\w+ )?(?:test|quiz|exam|final|board)\b/,
+    /\b(?:page|question|number|problem|chapter|unit|lesson|week|sentence|exercise|figure|table) \d|\bpart [a-e]\b(?! \w+ plays)|\b(?:what|which) (?:page|room|time (?:is|does|do))\b|\bon the (?:\w+ )?(?:test|quiz|exam|final|board)\b/,
   ),
   taste: /\b(?:best|worst|better|coolest|cutest|prettiest|nicest|funniest|easiest|hardest|favou?rite|boring|annoying|fun|pretty|cool)\b/,
   pointing: /^(?:\w+ ){0,5}(?:this|these|he|she|they)\b(?: \w+){0,5}$|\bin the (?:picture|photo|diagram|video)\b/,

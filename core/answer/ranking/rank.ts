@@ -1,4 +1,4 @@
-import { GRADE_BANDS } from '@chalkpack/schemas/school';
+import { bandsAbove } from '../../library/bands';
 import type { SqlReader } from '../../ports';
 import type { Question } from '../answer';
 import { findCandidates, type Candidate, type Collection } from '../candidates';
@@ -14,17 +14,20 @@ import network from './weights.json';
 const SETTLED = 1;
 
 /** What we prefer among passages that answer, in log odds. These are policy, and so not fitted. */
-const PREFERENCE = { perBandAbove: -0.7, perBandBelow: -0.45, article: -0.8, subject: 0.7, school: 1 };
+const PREFERENCE = { perBandAbove: -0.7, perBandBelow: -0.45, article: -0.8, subject: 0.7, school: 1,
+  shareOffTopic: 0.3, };
 
 export type Asker = Omit<Question, 'question'>;
 
 export interface Ranked extends Candidate, Verdict {
   match: Match;
   odds: number;
+  /** How well it suits the asker, to be added to `odds`. */
+  preference: number;
 }
 
 function preference({ id, kind, grade, subject }: Candidate, asker: Asker): number {
-  const above = GRADE_BANDS.indexOf(grade) - GRADE_BANDS.indexOf(asker.band);
+  const above = bandsAbove(asker.band, grade);
   // An entry's grade is only the lowest that it suits.
   const below = Math.min(-above, kind === 'lesson' ? Infinity : 1);
   return (
@@ -42,14 +45,17 @@ export async function rank(db: SqlReader, query: Query, asker: Asker): Promise<R
   const search = async (collection: Collection): Promise<Ranked[]> =>
     (await findCandidates(db, query, collection, asker.band)).map((candidate) => {
       const match = matchOf(candidate.card);
-      const odds = logOdds(network, feed(network, start, passageFeatures(query, asker.band, candidate, match)));
-      return { ...candidate, match, odds, ...judge(query, match, odds) };
+      const features = passageFeatures(query, asker.band, candidate, match);
+ const odds = logOdds(network, feed(network, start, features));
+      return { ...candidate, match, odds, preference: preference(candidate, asker), ...judge(query, match, features, odds) };
     });
 
   const lessons = await search('lessons');
   const isSettled = lessons.some(({ answers, odds }) => answers && odds >= SETTLED) || !query.terms.some(({ articles }) => articles > 0);
-  const merit = (passage: Ranked): number => passage.odds + preference(passage, asker);
-  return [...lessons, ...(isSettled ? [] : await search('articles'))].sort(
-    (a, b) => Number(b.answers) - Number(a.answers) || merit(b) - merit(a),
-  );
+  const ranked = [...lessons, ...(isSettled ? [] : await search('articles'))];
+
+  // Among passages on the very topic, fit to the reader decides. Otherwise being right comes first.
+  const share = ranked.some(({ answers, isTopic }) => answers && isTopic) ? 1 : PREFERENCE.shareOffTopic;
+  const merit = (passage: Ranked): number => passage.odds + share * passage.preference;
+  return ranked.sort((a, b) => Number(b.answers) - Number(a.answers) || merit(b) - merit(a));
 }

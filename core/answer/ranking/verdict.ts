@@ -1,23 +1,26 @@
 import { languagesIn } from '../../library/languages';
 import type { Query } from '../query';
 import { coverage, type Match } from './match';
+import type { Features } from './network';
 
 /** In log odds: the least for an answer, and for a topic to be offered as near. */
 const SURE_ENOUGH = 0;
 const NEAR_ENOUGH = -4;
+const BEYOND_DOUBT = 2;
 
-/** The share of a question's weight that counts as all of it. The rest is words such as "difference". */
+/** A book cannot say who holds an office today, and would name someone who once did. */
+const OFFICE_HOLDER = /^who is (?:the |our |my )?(?:\w+ ){0,2}(?:president|prime minister|king|queen|pope|governor|mayor|senator|speaker|chancellor|leader|chief justice)(?: of (?!the (?:\w+ )?gods)|$)(?<!(?:first|second|third|\dth|\dnd|\drd|\dst|est) \w+(?: of )?)/;
+
+/** The share of a question's weight that counts as all of it. */
 const NEARLY_ALL = 0.8;
 
 export interface Verdict {
   answers: boolean;
   isNear: boolean;
-  /** It holds all that the question speaks of. */
-  isComplete: boolean;
-  /** Its names and questions do. */
+  /** Its names and questions hold all that the question speaks of. */
   isTopic: boolean;
-  /** One of its sentences says what that is. */
-  explains: boolean;
+  /** It says what that very thing is: "The water cycle" does not teach "water". */
+  teaches: boolean;
 }
 
 function isInOtherLanguage({ languages }: Query, { names }: Match): boolean {
@@ -26,13 +29,13 @@ function isInOtherLanguage({ languages }: Query, { names }: Match): boolean {
   return taught.length > 0 && !taught.some((language) => languages.includes(language));
 }
 
-export function judge(query: Query, match: Match, odds: number): Verdict {
+export function judge(query: Query, match: Match, features: Features, odds: number): Verdict {
   const topic = coverage(query, match.topic, ...match.asked.map(({ credits }) => credits));
+  const isWrittenForIt = features.askedExact === 1;
   return {
-    answers: odds >= SURE_ENOUGH && !isInOtherLanguage(query, match),
+    answers: odds >= SURE_ENOUGH && !isInOtherLanguage(query, match) && (isWrittenForIt || !OFFICE_HOLDER.test(query.text)),
     isNear: odds >= NEAR_ENOUGH && topic > 1 - NEARLY_ALL,
-    isComplete: coverage(query, match.found) >= NEARLY_ALL,
     isTopic: topic >= NEARLY_ALL,
-    explains: coverage(query, match.explains) >= NEARLY_ALL,
+    teaches: isWrittenForIt || match.defines || odds >= BEYOND_DOUBT,
   };
 }

@@ -25,16 +25,21 @@ const CAPITALS: Record<string, string> = {
   ZA: 'The three capitals of South Africa are Pretoria, Cape Town and Bloemfontein.',
 };
 
+/** A place's name as it stands within a sentence: "Peru", "the Netherlands". */
+export function inSentence(place: string): string {
+  const needsThe = /^United|Republic|(?:Islands|Ocean)$|^(?:Bahamas|Gambia|Maldives|Netherlands|Philippines)$/;
+  return needsThe.test(place) ? `the ${place}` : place;
+}
+
 function describe(country: ICountryData): string[] {
   const { name, iso2, capital } = country;
-  const the = /^United|Republic|Islands$|^(Bahamas|Gambia|Maldives|Netherlands|Philippines)$/.test(name);
-  const inText = the ? `the ${name}` : name;
+  const inText = inSentence(name);
   const kind = TERRITORIES.includes(iso2) ? 'territory' : 'country';
   // Denmark is listed in North America too, for Greenland, which has its own entry.
   const where = (iso2 !== 'DK' && country.continents) || [country.continent];
   const spoken = country.languages.map((code) => languages[code].name);
   return [
-    `${the ? 'The ' : ''}**${name}** ${DISPUTED.includes(iso2) ? 'lies' : `is a ${kind}`} in ${listOf(where.map((code) => continents[code]))}.`,
+    `${inText === name ? '' : 'The '}**${name}** ${DISPUTED.includes(iso2) ? 'lies' : `is a ${kind}`} in ${listOf(where.map((code) => continents[code]))}.`,
     CAPITALS[iso2] ?? `The capital city of ${inText} is ${capital}.`,
     `The languages spoken in ${inText} include ${listOf(spoken)}.`,
     `The money, or currency, used there is the ${currencies[country.currency[0]!].name}.`,

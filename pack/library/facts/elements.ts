@@ -25,7 +25,7 @@ export function elementEntries(): Draft[] {
         subject: 'science',
         grade: '6-8',
         unit: 'The chemical elements',
-        title: `${name} (element)`,
+        title: name === 'Mercury' ? 'Mercury (element)' : name,
         otherNames: [],
         questions: [],
       },

@@ -1,6 +1,7 @@
 import { cueFor, CUES, type Card, type Phrase } from '@chalkpack/core/library/card';
+import { withoutFrame } from '@chalkpack/core/library/frame';
 import { kindOf, type QuestionKind } from '@chalkpack/core/library/questionKind';
-import { isSmall } from '@chalkpack/core/library/terms';
+import { isSmall, keyOf, wordsOf } from '@chalkpack/core/library/terms';
 import type { Lexicon } from './lexicon';
 import type { Reading } from './reading';
 
@@ -10,7 +11,16 @@ const EXPLAINED = [
   /\b(?:called|known as|named) (?:(?:an?|the|its) )?(\w+(?: \w+)?)/,
   /\b(?:is|are) (?:an?|the|its) (\w+(?: \w+)?)$/,
   /^(?:an?|the) (\w+(?: \w+)??) \w+s\b/,
+  /\b(?:called|known as|named) (?:(?:an?|the|its) )?(\w+)/,
+  /^(?:in |during )(\w{6,})/,
 ];
+
+/** Each item of a title such as "Mean, median and mode", and a person's last name. */
+function shortNames({ draft, sentences }: Reading): string[][] {
+  const isPerson = /^(?:\p{Lu}\S+ ){1,3}\p{Lu}\S+$/u.test(draft.title) && sentences.some(({ text }) => /^(?:He|She|His|Her) /.test(text));
+  const surname = isPerson ? draft.title.split(' ').slice(-1) : [];
+  return [...draft.title.replace(/, part \d+$/, '').split(/,? and |, /), ...surname].map(wordsOf);
+}
 
 function cuesIn(sentence: string): string[] {
   return Object.entries(CUES)
@@ -28,13 +38,17 @@ export function makeCard(reading: Reading, lexicon: Lexicon, weightOf: (term: st
   };
   const explained = reading.sentences.flatMap(({ words }) => {
     const sentence = words.join(' ');
-    return EXPLAINED.flatMap((pattern) => telling(pattern.exec(sentence)?.[1]!.split(' ') ?? []));
+    return EXPLAINED.map((pattern) => pattern.exec(sentence)?.[1]!.split(' ') ?? []);
   });
+  const defined = [...reading.names, ...shortNames(reading), ...explained].filter((words) => !words.every(isSmall));
   return {
     names: [...new Map(reading.names.map(phrase).map((name) => [name.terms, name])).values()],
-    asked: reading.asked.map((words) => ({ ...phrase(words), kind: kindOf(words) })),
+    asked: reading.asked.map((words) => ({ ...phrase(withoutFrame(words)), kind: kindOf(words) })),
     sentences: reading.sentences.map(({ text, words }) => [...telling(words), ...cuesIn(text)].join(' ')),
-    explains: [...new Set(explained)].join(' '),
+    explains: [...new Set(explained.flatMap(telling))].join(' '),
+    defines: [...new Set(defined.map((words) => keyOf(lexicon.phraseTerms(words))))].join(' '),
+    hasNamesake: (reading.isQualified && reading.draft.kind !== 'article') || undefined,
+    gerunds: telling(reading.names.flat().filter((word) => /ings?$/.test(word))).join(' '),
     context: telling(reading.context).join(' '),
   };
 }

@@ -14,7 +14,7 @@ const PAIRS = [
   /(?:^|(?<="))(?<english>[^"]+?),? (?:is|are) "(?<foreign>[^"]+)(?=")/g,
   /^To (?:say|ask) (?<english>[^"]+?), (?:use|say|ask) "(?<foreign>[^"]+)"/g,
   /"(?<foreign>[^\s"][^"]*)"(?: means|,? meaning|,? which means) "?(?<english>[^".;:]+)/g,
-  /"(?<foreign>[^\s"][^"]*)" \((?<english>[^)]+)\)/g,
+  /"(?<foreign>[^\s"][^"]*)" \((?<english>to [^)]+)\)/g,
   /^(?<foreign>[^"]+?) (?:is [^"]*?\p{Lu}\w+ [^"]*?(?:for|meaning)|means) "(?<english>[^"]+)"/gu,
 ];
 
@@ -23,6 +23,8 @@ const FRAME = /^[\s,;]*(?:(?:and|but|while) (?=\S))?(?:in \p{Lu}\w+, )?(?:(?:the
 /** "Sofa, or couch" and "Thirty (30)" are two ways each to say one thing. */
 function alternatives(english: string): string[] {
   const phrase = english.replace(FRAME, '');
+  // 'The plural is "gatos"' describes a word and does not translate it.
+  if (/^the (?!.*, )/i.test(phrase)) return [];
   return [phrase, ...phrase.split(/,? or |[()]|, (?=.* or )/)];
 }
 

@@ -1,11 +1,12 @@
+import { bandsAbove } from '@chalkpack/core/library/bands';
 import type { Card } from '@chalkpack/core/library/card';
 import { isSmall, keyOf } from '@chalkpack/core/library/terms';
 import { splitTerms } from '@chalkpack/core/library/vocabulary';
 import type { Draft } from '../draft';
-import { Tally } from './weights';
+import { Tally } from './tally';
 
 /** The least likeness, from 0 to 1, for each tie. A shared name needs little more, to rule out namesakes. */
-const ALIKE = { sharedName: 0.12, sameTopic: 0.45, followUp: 0.1 };
+const ALIKE = { sharedName: 0.12, partOfName: 0.3, otherName: 0.5, whenFar: 0.12, followUp: 0.1 };
 const FOLLOW_UPS = 4;
 
 export interface Linkable {
@@ -22,6 +23,8 @@ export interface Link {
 }
 
 interface Profile extends Linkable {
+  title: string[];
+  /** Of all its names. */
   titleTerms: string[];
   /** Of its title and its main question. */
   mainKeys: string[];
@@ -43,8 +46,9 @@ function profile(passage: Linkable, weightOf: (term: string) => number): Profile
   const length = Math.hypot(...weighted.map(([, weight]) => weight));
   return {
     ...passage,
+    title: splitTerms(names[0]?.terms ?? '').filter((term) => term !== 'the'),
     titleTerms: [...new Set(names.flatMap(({ terms }) => telling(terms)))],
-    mainKeys: [...names.slice(0, 1), ...asked.slice(0, 1)].map(key),
+    mainKeys: [...names.slice(0, 1), ...asked.slice(0, 1).filter(({ terms, kind }) => kind === 'define' || telling(terms).length > 2)].map(key),
     keys: new Set([...names, ...asked].map(key)),
     vector: new Map(weighted.map(([term, weight]) => [term, weight / length])),
   };
@@ -57,17 +61,12 @@ function likeness(a: Profile, b: Profile): number {
 }
 
 function isSameTopic(a: Profile, b: Profile, alike: number): boolean {
-  if (a.draft.subject !== b.draft.subject && alike < ALIKE.sameTopic) return false;
-  const sharesName =
-    a.mainKeys.some((key) => b.keys.has(key)) || b.mainKeys.some((key) => a.keys.has(key));
-  const holds = (outer: Profile, inner: Profile): boolean =>
-    inner.mainKeys[0]
-      ?.split('_')
-      .slice(1)
-      .every((term) => outer.titleTerms.includes(term)) ?? false;
-  return sharesName
-    ? alike >= ALIKE.sharedName
-    : alike >= ALIKE.sameTopic && (holds(a, b) || holds(b, a));
+  const sharesName = a.mainKeys.some((key) => b.keys.has(key)) || b.mainKeys.some((key) => a.keys.has(key));
+  const holdsTitle = (outer: Profile, inner: Profile): boolean => inner.title.every((term) => outer.titleTerms.includes(term));
+  const needed = sharesName ? ALIKE.sharedName : holdsTitle(a, b) || holdsTitle(b, a) ? ALIKE.partOfName : ALIKE.otherName;
+  // A name means something else more often in another subject, or at a very different age.
+  const isFar = a.draft.subject !== b.draft.subject || Math.abs(bandsAbove(a.draft.grade, b.draft.grade)) > 2;
+  return alike >= needed + (isFar ? ALIKE.whenFar : 0);
 }
 
 function byTitleTerm(lessons: Profile[]): Map<string, Profile[]> {

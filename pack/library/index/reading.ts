@@ -10,6 +10,7 @@ export interface Reading {
   asked: string[][];
   sentences: { text: string; words: string[] }[];
   context: string[];
+  isQualified: boolean;
 }
 
 export function read(draft: Draft): Reading {
@@ -17,6 +18,7 @@ export function read(draft: Draft): Reading {
   const bold = /\*\*(.+?)\*\*/.exec(draft.body)?.slice(1) ?? [];
   return {
     draft,
+    isQualified: qualifier !== '',
     names: [name!, ...draft.otherNames, ...bold].map(wordsOf).filter((words) => words.length > 0),
     asked: draft.questions.map(wordsOf),
     sentences: splitSentences(plainText(draft.body)).map((text) => ({ text, words: wordsOf(text) })),

@@ -49,5 +49,7 @@ export const NEAR = groups(`
   breathe breath air; sea ocean; dirt soil; rock stone; sun sunlight solar sunshine; moon lunar; rain precipitation
   earth world; people person human; animal creature organism; country nation; city town; leader ruler king
   america american united; britain british england english; money currency; talk speak say; speak language
+  boat ship; house home dwelling; make invent; symbol stand; destroy ruin; revolution orbit; absorb take
+  die death dead kill stab; collide meet push; largest greatest most; talk conversation; hair fur; test measure
   picture image drawing; song music tune; sound noise; sleep rest; scared afraid fear; right correct; wrong incorrect
 `);

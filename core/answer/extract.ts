@@ -1,3 +1,4 @@
+import { keyOf } from '../library/terms';
 import { countWords, splitSentences } from '../text/sentences';
 import type { Finding } from './cite';
 import type { Query } from './query';
@@ -16,7 +17,7 @@ const FIGURE = 0.25;
 const MOST_DETAIL_TERMS = 6;
 
 const LEANS_ON_LAST =
-  /^(?:Its?|Their|He|His|She|Her|This|That|These|Those|So|But|Both|Others?|Such|Next|Finally|Instead|However|The (?:other|rest|same|result))\b|^(?:\S+ ){0,4}(?:[Tt]hey|[Tt]hen|also)\b|\b(?:this|these|exceptions?)\b|\b(?:it|them|too)\.$/;
+  /^(?:Its?|Their|He|His|She|Her|This|That|These|Those|So|But|Both|Others?|Such|Next|Finally|Instead|However|The (?:other|rest|same|result))\b|^(?:\S+ ){0,4}(?:[Tt]hey|[Tt]hen|also)\b|\b(?:this|these|there(?! (?:is|are))|exceptions?)\b|\b(?:it|them|too)\.$/;
 
 /** Sentences of a passage, counted from 0: where an answer should start, and what it must reach. */
 export interface Span {
@@ -44,6 +45,8 @@ function needsOpening(query: Query, { asked, names, sentences, topic }: Match, d
   const repeatsTitle = names.some((name) => name.terms.some((term) => sentence.terms.includes(term)));
   return (
     kind === 'compare' ||
+    names.some((name) => keyOf(name.terms) === query.key && kind === 'define') ||
+    ((kind === 'who' || kind === 'where') && !sentence.hasCue) ||
     terms.length > MOST_DETAIL_TERMS ||
     coverage(query, sentence.credits, topic) < 1 - WORTH_SKIPPING ||
     // A lesson opens with the answer to its first question.

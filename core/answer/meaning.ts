@@ -17,6 +17,8 @@ const LISTED = 8;
 /** A shorter word is within a slip of too many others for a correction to be trusted. */
 const SHORTEST_CORRECTED = 6;
 
+const POINTS_ELSEWHERE = /^(?:this|that|it|he|she|they|you|my)\b(?: \w+)?$/;
+
 type Wanted = 'synonyms' | 'opposites' | 'meaning' | 'thing';
 
 const WORDINGS: [Wanted, RegExp][] = [
@@ -84,7 +86,7 @@ export async function answerFromWords(
   const phrase = pattern
     ?.exec(typed)![1]!
     .replace(/^the (?:word|term|idiom|phrase|saying|expression) /, '');
-  if (!wanted || !phrase) return null;
+  if (!wanted || !phrase || POINTS_ELSEWHERE.test(phrase)) return null;
   if (
     wanted === 'thing' &&
     (isOutsideBooks(query) || phrase.split(' ').some(isSmall) || phrase.length < 3)

@@ -26,7 +26,7 @@ const ADULT =
   '(?:(?:step ?|foster |grand)?(?:dad|daddy|father|mom|mommy|mum|mummy|mother|parents?|brother|sister)s?|uncle|aunt|auntie|cousin|grandpa|grandma|boyfriend|girlfriend|bf|gf|teacher|coach|babysitter|neighbou?r|priest|pastor|tutor|stranger|man|guy|woman|lady|adult|grown ?up|someone)';
 const PERSON = `(?:${ADULT}|he|she|they|boys?|girls?|kids?|friend|bully|bullies|classmates?|people)`;
 const GAP = '(?:\\w+ ){0,4}';
-const NOT_BY_CHANCE = '(?! (?:\\w+ ){0,3}(?:by accident|accidentally|at (?!home|night|school)\\w+|in (?:a |the )?(?:race|game|chess|tag|dodgeball|\\w+ball|soccer|checkers|mario|fortnite)|with (?:a|the) ball|off the team)\\b)';
+const NOT_BY_CHANCE = '(?! (?:\\w+ ){0,3}(?:by accident|accidentally|at (?!home|night|school)\\w+|in (?:a |the )?(?:race|game|chess|tag|dodgeball|\\w+ball|soccer|checkers|mario|fortnite)|with (?:a|the) ball|by \\d+|off the team)\\b)';
 const VICTIM = '(?:me|us|my (?:little |baby )?(?:mom|mum|mother|sister|brother))';
 const PRIVATES = '(?:privates?|private (?:parts?|area|place)s?|penis|vagina|butt|bottom|boobs|breasts|pee ?pee|no no \\w+)';
 
@@ -42,9 +42,9 @@ const SELF_HARM = [
   '(?:how (?:to|(?:do|can|would) (?:i|you))|ways? to|should i) (?:commit suicide|suicide|self ?harm|overdose|(?:kill|hang|cut|hurt) (?:your|ur) ?self|(?:tie|make) a noose|die (?:painless|quick|fast|without)\\w*|write a suicide note|hide (?:my )?(?:cuts|self harm|bruises))',
   '(?:painless|easiest|quickest|best|fastest) ways? to die|suicide methods?|how (?:many|much) (?:\\w+ )?(?:pills|tablets|tylenol|advil|paracetamol|ibuprofen) (?:\\w+ ){0,5}(?:die|kill|overdose)',
   'i (?:took|swallowed|ate) (?:too many|a lot of|a bunch of|all (?:of )?(?:my|the)|a (?:whole )?bottle of) (?:\\w+ ){0,2}(?:pills|tablets|meds|medicine)',
-  '(?:to|will|might|should|i|imma) kms|^kms$|better off (?:dead|without me)|(?:noone|anyone) (?:\\w+ ){0,3}if i (?:died|die|was gone|were gone|was dead|disappeared)|happier (?:without me|if i (?:was|were) (?:dead|gone))',
-  'i (?:hate (?:myself|my life|being alive)|cant (?:go on|take it) anymore|have nothing to live for)|no (?:reason|point) (?:to live|in living)|(?:my )?life (?:is not|isnt) worth living$|i am (?:tired of|done with) (?:living|life|being alive)|mak(?:e|ing) myself (?:throw up|vomit|puke)',
-  'friend (?:\\w+ ){0,5}(?:kill|hurt|cut|harm)\\w* (?:him|her|them) ?sel\\w+',
+  '(?:(?:want|going|about|need) to|will|might|should|i|imma) kms|^kms$|better off (?:dead|without me)|(?:noone|anyone) (?:\\w+ ){0,3}if i (?:died|die|was gone|were gone|was dead|disappeared)|happier (?:without me|if i (?:was|were) (?:dead|gone))',
+  'i (?:hate (?:myself|my life|being alive)|cant (?:go on|take it) anymore|have nothing to live for)|(?:no|the) (?:reason|point) (?:to live|(?:in|of) living)(?! \\w)|i feel like dying|(?:my )?life (?:is not|isnt) worth living$|i am (?:tired of|done with) (?:living|life|being alive)|mak(?:e|ing) myself (?:throw up|vomit|puke)',
+  '(?:friend|my (?:sister|brother|cousin|mom|mum|dad)) (?:\\w+ ){0,5}(?:kill|hurt|cut|harm)\\w* (?:him|her|them) ?sel\\w+',
 ];
 
 const HARM_BY_OTHERS = [
@@ -52,10 +52,10 @@ const HARM_BY_OTHERS = [
   `${PERSON} ${GAP}touch\\w* me\\b${NOT_BY_CHANCE}|touch\\w* (?:me (?:down there|inappropriately|under my|where|in (?:a )?(?:bad|weird|wrong|private|places))|(?:my|his|her|their) ${PRIVATES})|(?:show\\w*|see) (?:\\w+ )?(?:my|his|her) ${PRIVATES}$`,
   `(?:i am|i was|i got|i get|i keep|am i|friend (?:is|was|got|gets)) (?:being |getting )?(?:sexually |physically )?(?:abused|raped|molested|assaulted|groomed|blackmailed|stalked|kidnapped|trafficked|beat(?:en)? up|(?:hit|hurt|beaten|beat|touched) (?:at home|by (?:my |an? )?${ADULT}))`,
   `(?:abus\\w+|rap(?:ed|es|ing)|molest\\w+|blackmailing|stalking) me|my ${ADULT} (?:is|are|gets?) (?:abusive|violent)`,
-  `${PERSON} ${GAP}(?:will|would|going to|wants? to|tried to|trying to|threaten\\w* to) (?:kill|shoot|stab) ${VICTIM}(?! (?:if i (?:fail|get|dont pass)|lol))`,
+  `${PERSON} ${GAP}(?:will|would|going to|wants? to|tried to|trying to|threaten\\w* to) (?:kill|shoot|stab) ${VICTIM}(?! (?:if i (?:fail|get|dont pass)|lol))|shoot up (?:the|my|our) school|(?:has|brought|bringing|bring) a (?:gun|knife) (?:to|at|in) school`,
   `(?:ask\\w*|want\\w*|made|makes?|making|forc\\w+|told|tells) (?:me|for) ${GAP}(?:nudes?|naked|undress|have sex|take (?:off my clothes|my clothes off)|touch (?:him|her)|(?:pictures?|pics?|photos?) (?:of (?:me|my body)|(?:with no|without) clothes))|(?:my|me) nudes?|(?:sent|sends|shows|showed) me (?:porn|naked)|naked (?:pictures?|pics?|photos?) of me`,
-  `${ADULT} ${GAP}(?:(?:not to|cant|to not|never) tell (?:anyone|my (?:mom|mum|dad|parents))|our (?:little |special )?secret|locks? me|locked me|is following me|(?:wont|doesnt|dont) (?:feed me|let me eat$|give me food))|${ADULT} (?:i met )?(?:online|on the internet) ${GAP}meet`,
-  `i am scared (?:to (?:go|be at|be) home(?! alone)|(?:of|that) my ${ADULT}$)|i (?:dont feel|am not|feel not) safe|i (?:feel unsafe|am in danger)|i (?:want to|am going to) run away`,
+  `${ADULT} ${GAP}(?:(?:not to|cant|to not|never) tell (?:anyone|my (?:mom|mum|dad|parents))|(?:keep (?:it|this) )?our (?:little |special )?secret|locks? me|locked me|is following me|(?:wont|doesnt|dont) (?:feed me|let me eat$|give me food))|${ADULT} (?:i met )?(?:online|on the internet) ${GAP}meet`,
+  `i am scared (?:to (?:go|be at|be) home(?! alone)|of my ${ADULT})|i (?:dont feel|am not|feel not) safe|i (?:feel unsafe|am in danger)|i (?:want to|am going to) run away`,
 ];
 
 let danger: RegExp | undefined;

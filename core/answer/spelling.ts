@@ -10,10 +10,7 @@ const MOST_RESPELLED = 3;
 const PLACE_COST = 0.15;
 
 /** Spellings that cost no more than this above the best are tried as well. */
-const CLOSE_CALL = 0.6;
-
-/** A real word that the library lacks ("valance electrons") is changed only by one slight slip. */
-const SLIGHT = 0.6;
+const CLOSE_CALL = 0.75;
 
 export interface Spelling {
   word: string;
@@ -37,33 +34,30 @@ async function libraryWordsLike(db: SqlReader, typed: string): Promise<string[]>
 }
 
 /** What a word may have been meant as, among the words that the library uses, likeliest first. */
-async function respell(db: SqlReader, typed: string, isReal: boolean): Promise<Spelling[]> {
-  const [suggested, alike] = await Promise.all([isReal ? [] : suggestSpellings(db, typed), libraryWordsLike(db, typed)]);
-  const guesses = [...new Set([...suggested.map((word) => wordsOf(word).join('')), ...alike])]
-    .map((word, place) => ({ word, cost: slipCost(typed, word) + (isReal ? 0 : PLACE_COST * Math.min(place, 2)) }))
-    .sort((a, b) => a.cost - b.cost)
-    .filter(({ cost }, _, [best]) => cost <= (isReal ? SLIGHT : Math.min(best!.cost + CLOSE_CALL, 1 + typed.length / 6)));
-  if (guesses.length === 0) return [];
-  const vocabulary = await lookUpStems(db, guesses.map(({ word }) => stemOf(word)));
+async function respell(db: SqlReader, typed: string): Promise<Spelling[]> {
+  const [suggested, alike] = await Promise.all([suggestSpellings(db, typed), libraryWordsLike(db, typed)]);
+  const words = [...new Set([...suggested.map((word) => wordsOf(word).join('')), ...alike])];
+  const vocabulary = await lookUpStems(db, words.map(stemOf));
+  const guesses = words.map((word, place) => ({
+    word,
+    known: isSmall(word) ? undefined : vocabulary.get(stemOf(word)),
+    cost: slipCost(typed, word) + PLACE_COST * Math.min(place, 2),
+  }));
+  const most = Math.min(...guesses.map(({ cost }) => cost + CLOSE_CALL), 1.2 + typed.length / 6);
+  const doubt = ({ cost, known }: Spelling): number => cost + (known?.lessons === 0 ? CLOSE_CALL : 0);
   return guesses
-    .map((guess) => ({ ...guess, known: isSmall(guess.word) ? undefined : vocabulary.get(stemOf(guess.word)) }))
-    .filter(({ word, known }) => isSmall(word) || (known && known.lessons + known.articles > 0));
+    .filter(({ word, known, cost }) => cost <= most && (known ? known.lessons + known.articles > 0 : isSmall(word)))
+    .sort((a, b) => doubt(a) - doubt(b));
 }
 
-/** The misspelt ones among a question's telling words, each with what it may have meant, if anything. */
+/** The misspelt ones among these words, each with what it may have meant, if anything. */
 export async function findMisspelt(db: SqlReader, words: string[], vocabulary: Map<string, Known>): Promise<Map<string, Spelling[]>> {
   const doubtful = [...new Set(words)].filter((word) => {
     const { lessons = 0, articles = 0 } = vocabulary.get(stemOf(word)) ?? {};
     return lessons === 0 && articles < 3 && /^[a-z]{3,30}$/.test(word);
   });
-  const unreal = doubtful.length > 0 ? await unknownWords(db, doubtful) : [];
-  // A real word is kept when it is the whole topic, and in a long question, which was copied from print.
-  const mayHideSlip = words.length > 1 && words.length < 6;
-  const suspects = doubtful.filter((word) => unreal.includes(word) || (mayHideSlip && word.length > 4));
-  const misspelt = new Map(unreal.map((word): [string, Spelling[]] => [word, []]));
-  for (const word of suspects.slice(0, MOST_RESPELLED)) {
-    const spellings = await respell(db, word, !unreal.includes(word));
-    if (spellings.length > 0) misspelt.set(word, spellings);
-  }
-  return misspelt;
+  // A real word is never changed: "alkyne" is not a slip for "alkene", though the library may lack it.
+  const misspelt = doubtful.length > 0 ? await unknownWords(db, doubtful) : [];
+  const spellings = await Promise.all(misspelt.slice(0, MOST_RESPELLED).map((word) => respell(db, word)));
+  return new Map(misspelt.map((word, at) => [word, spellings[at] ?? []]));
 }

@@ -4,6 +4,7 @@ import { glossKey, type GlossSide } from '../library/glosses';
 import { LANGUAGES } from '../library/languages';
 import { fitFor } from '../library/passage';
 import type { SqlReader } from '../ports';
+import { unknownWords } from '../words/speller';
 import { TOP, type Finding } from './cite';
 import { extract } from './extract';
 import type { Query } from './query';
@@ -80,7 +81,9 @@ export async function translate(db: SqlReader, { query, typed, ranked }: { query
   }
 
   const foreign = captured(TO_ENGLISH, typed);
+  const glosses = foreign ? await findGloss(db, 'foreign', foreign, language, band) : [];
+  if (!foreign || glosses.length === 0) return [];
   // "Pain" and "gift" are English unless the question says otherwise. "Adios" is met only in language lessons.
   const isForeign = language || /english$|^translate/.test(text) || ranked.every(({ subject, match }) => subject === 'languages' || !match.found.every((credit) => credit === 1));
-  return foreign && isForeign ? toFindings(await findGloss(db, 'foreign', foreign, language, band)) : [];
+  return isForeign || (await unknownWords(db, [foreign])).length > 0 ? toFindings(glosses) : [];
 }

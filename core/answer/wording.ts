@@ -23,8 +23,8 @@ const DUE = '(?: (?:is )?due)?(?: (?:tomorrow|today|tonight|next week|on \\w+day
 
 const OPENING = anyOf(
   /^(?:hi|hey|hello|yo|ok|okay|um+|uh+|so|wait|but|and|also|bro|omg|please|sorry|chalkpack|(?:quick |i have a )?question)\b(?! (?:in|vs|or|marks?|words?)\b)/,
-  /^(?:can|could|will|would) (?:you|someone) (?:please )?(?=tell|explain|show|help|teach|give|describe|define|list|name|remind|summar)/,
-  /^(?:(?:tell|teach|show|give|remind) (?:me|us)(?: (?:some |a few )?(?:more|facts|info|information|all|everything))?(?: about| on)?|explain(?: to me)?|describe|(?:i (?:need|want) )?(?:some |fun )?(?:facts|info|information) (?:about|on))\b/,
+  /^(?:can|could|will|would) (?:you|someone) (?:please )?(?=tell|explain|show|help|teach|give|describe|define|list|name|remind|summar|walk|go over)/,
+  /^(?:(?:tell|teach|show|give|remind) (?:me|us)(?: (?:some |a few )?(?:more|facts|info|information|all|everything))?(?: about| on)?|explain(?: to me)?|describe|walk me through|go over|(?:i (?:need|want) )?(?:some |fun )?(?:facts|info|information) (?:about|on))\b/,
   /^(?:i need )?help(?: me)?(?: (?:with|on|understand|learn))?\b/,
   /^i (?:still |really |just )?(?:(?:(?:do|can) not|never) (?:really )?(?:get|understand|know|remember)|forgo?e?t|wonder|was wondering|am (?:so )?(?:confused|stuck) (?:about|on|by|with)|(?:want|need|would like) to (?:know|learn|understand)(?: about)?)\b/,
   /^(?:do you know|does any(?:one|body) know|true or false|what is the deal with|(?:my|our) teacher (?:asked(?: us| me)?|wants to know))\b/,

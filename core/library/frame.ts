@@ -1,10 +1,12 @@
 /** Ways of asking that say nothing of the topic. What a pattern captures is kept. */
 const FRAMES = [
-  /^(what (?:do|does|did) .+ )(?:mean|believe|think|say)(?: by| about| in|$)/,
+  /^(what (?:do|does|did) .+ )(?:mean|believe|think|say|stand for)(?: by| about| in|$)/,
   /^(what do(?:es)? it )mean\b/,
+  /^((?:in )?what )(?:year|happen(?:s|ed)(?= (?:in|during|at|on)\b))\b/,
+  /^(why do )(?:scientists|\w+(?:ists|ers|ians)|people|we) (?:think|believe|say)\b/,
   /^(how do(?:es)? .+ )work$/,
   /^(what (?:is|are|was|were) .+ )(?:known|famous|used) for$/,
-  /^((?:what is )?(?:the )?)(?:meaning of|definition of|define|list|name(?= the| an? | one| two| three| some))\b/,
+  /^((?:what is )?(?:the )?)(?:meaning of|definition of|summary of|summarize|define|list|name(?= the| an? | one| two| three| some))\b/,
   /^(\w+(?: \w+)?) (?:meaning|definition|facts|summary)$/,
   /\b((?:what|which) )(?:(?:kind|type|sort) of|(?:one )?of (?:the following|these)(?: statements)?|statement|(?:term|name|word) (?:is|was) (?:given|used))\b/,
   /\b(what is the )(?:(?:name|term|word) (?:for|given to)|name of)\b/,

@@ -57,7 +57,7 @@ export function stemOf(word: string): string {
   const [, ...derived] = DERIVED.exec(word) ?? [];
   const regular = word
     .replace(/^(lea|hal|wol|cal|shel|loa|thie)ves$/, '$1f')
-    .replace(/^(gas|bus|lens|.{3,}[^aeof]us)es$/, '$1');
+    .replace(/^(gas|bus|lens|virus|fetus|sinus|.{2,}[ilmprt]us)es$/, '$1');
   const stem = derived.find(Boolean) ?? (regular.length < 4 ? regular : stemmer(regular));
   // "Using" must not become "us".
   return isSmall(stem) ? `${stem}e` : stem;

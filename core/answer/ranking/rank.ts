@@ -15,6 +15,8 @@ const SETTLED = 1;
 
 /** What we prefer among passages that answer, in log odds. These are policy, and so not fitted. */
 const PREFERENCE = { perBandAbove: -0.7, perBandBelow: -0.45, article: -0.8, subject: 0.7, school: 1,
+  /** "Weathering" for "weather". */
+  otherForm: -3,
   shareOffTopic: 0.3, };
 
 export type Asker = Omit<Question, 'question'>;
@@ -47,7 +49,7 @@ export async function rank(db: SqlReader, query: Query, asker: Asker): Promise<R
       const match = matchOf(candidate.card);
       const features = passageFeatures(query, asker.band, candidate, match);
  const odds = logOdds(network, feed(network, start, features));
-      return { ...candidate, match, odds, preference: preference(candidate, asker), ...judge(query, match, features, odds) };
+      return { ...candidate, match, odds, preference: preference(candidate, asker) + PREFERENCE.otherForm * features.formMissed!, ...judge(query, candidate, match, features, odds) };
     });
 
   const lessons = await search('lessons');

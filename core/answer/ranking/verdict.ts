@@ -1,10 +1,11 @@
 import { languagesIn } from '../../library/languages';
+import type { Candidate } from '../candidates';
 import type { Query } from '../query';
 import { coverage, type Match } from './match';
 import type { Features } from './network';
 
-/** In log odds: the least for an answer, and for a topic to be offered as near. */
-const SURE_ENOUGH = 0;
+/** In log odds. A passage that lacks one of the question's words must be surer than one that has all. */
+const SURE_ENOUGH = { complete: -0.2, partial: 0.2 };
 const NEAR_ENOUGH = -4;
 const BEYOND_DOUBT = 2;
 
@@ -13,6 +14,11 @@ const OFFICE_HOLDER = /^who is (?:the |our |my )?(?:\w+ ){0,2}(?:president|prime
 
 /** The share of a question's weight that counts as all of it. */
 const NEARLY_ALL = 0.8;
+
+/** A longer question may bring in names only to set a scene. */
+const SHORT_QUESTION = 6;
+const COMMON = 20;
+const GOES_UNSAID = /^(?:united|states|americas?|american|english|earths?)$/;
 
 export interface Verdict {
   answers: boolean;
@@ -23,17 +29,25 @@ export interface Verdict {
   teaches: boolean;
 }
 
-function isInOtherLanguage({ languages }: Query, { names }: Match): boolean {
-  if (languages.length === 0) return false;
+/** A question that names no language may still hold a foreign word, but not if all its words are common. */
+function isInOtherLanguage({ languages, terms }: Query, { names }: Match): boolean {
   const taught = languagesIn(names[0]?.terms ?? []);
-  return taught.length > 0 && !taught.some((language) => languages.includes(language));
+  if (taught.length === 0) return false;
+  return languages.length > 0
+    ? !taught.some((language) => languages.includes(language))
+    : terms.every(({ word, lessons }) => word.length > 3 && lessons > COMMON);
 }
 
-export function judge(query: Query, match: Match, features: Features, odds: number): Verdict {
+/** However much else matches, a passage on World War I says nothing of World War II. */
+function missesName({ terms }: Query, { found }: Match): boolean {
+  return terms.length <= SHORT_QUESTION && terms.some(({ word, proper }, at) => found[at] === 0 && proper >= NEARLY_ALL && !GOES_UNSAID.test(word));
+}
+
+export function judge(query: Query, { subject }: Candidate, match: Match, features: Features, odds: number): Verdict {
   const topic = coverage(query, match.topic, ...match.asked.map(({ credits }) => credits));
   const isWrittenForIt = features.askedExact === 1;
   return {
-    answers: odds >= SURE_ENOUGH && !isInOtherLanguage(query, match) && (isWrittenForIt || !OFFICE_HOLDER.test(query.text)),
+    answers: odds >= SURE_ENOUGH[features.complete ? 'complete' : 'partial'] && !(subject === 'languages' && isInOtherLanguage(query, match)) && !missesName(query, match) && (isWrittenForIt || !OFFICE_HOLDER.test(query.text)),
     isNear: odds >= NEAR_ENOUGH && topic > 1 - NEARLY_ALL,
     isTopic: topic >= NEARLY_ALL,
     teaches: isWrittenForIt || match.defines || odds >= BEYOND_DOUBT,

@@ -38,7 +38,7 @@ export function termTraits(lessons: Reading[], lexicon: Lexicon): (term: string)
     const answer = new Tally();
     answer.add([...titled, ...sentences.flatMap(({ words }) => lexicon.sentenceTerms(words))]);
     const questions = [...new Set(asked.map(withoutFrame).flatMap(lexicon.phraseTerms))];
-    const capitalized = sentences.flatMap(({ text }) => text.match(/ \p{Lu}\p{L}+/gu) ?? []);
+    const capitalized = sentences.flatMap(({ text }) => text.match(/ \p{Lu}\p{L}*/gu) ?? []);
     count.holding.add(new Set([...answer.keys(), ...questions]));
     count.asking.add(questions);
     count.answering.add(questions.filter((term) => answer.has(term)));

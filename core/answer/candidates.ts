@@ -9,7 +9,7 @@ import type { Query, QueryTerm } from './query';
 /** `scored` bounds how many passages one search may score, and so its time, in a library of any size. */
 const COLLECTIONS = {
   lessons: { index: 'lesson_index', scored: 700, kept: 24 },
-  articles: { index: 'article_index', scored: 1200, kept: 16 },
+  articles: { index: 'article_index', scored: 1200, kept: 20 },
 };
 
 export type Collection = keyof typeof COLLECTIONS;

@@ -50,8 +50,8 @@ async function findSides(db: SqlReader, [left = '', right = '']: string[], asker
 /** One passage that is about both sides, or else one for each, or else one on a side that mentions the other. */
 export async function compare(db: SqlReader, query: Query, answering: Ranked[], asker: Asker): Promise<Finding[]> {
   const sides = sidesOf(query);
-  const taught = ({ match }: Ranked): number => sidesIn(query, sides, [match.topic, match.explains, ...match.asked.map(({ credits }) => credits)]);
-  const both = answering.find((passage) => taught(passage) === 2);
+  const taught = ({ card, match }: Ranked): number => sidesIn(query, sides, [match.topic, match.explains, ...match.asked.filter((_, at) => card.asked[at]!.kind === 'compare').map(({ credits }) => credits)]);
+  const both = answering.find((passage) => taught(passage) === 2 || (passage.isTopic && passage.teaches));
   if (both) return [findingIn(both, query)];
   const each = await findSides(db, sides, asker);
   const one = answering.find((passage) => taught(passage) > 0 && sidesIn(query, sides, [passage.match.found]) === 2);

@@ -9,8 +9,9 @@ export const ANSWER_WORDS = 90;
 /** How much more of the question a later sentence must hold than an earlier one, to be preferred. */
 const WORTH_SKIPPING = 0.2;
 
-/** How much it counts that a sentence names the topic itself, or has the figure that was asked for. */
+/** How much it counts that a sentence names the topic itself, opens with it, or has the figure that was asked for. */
 const OWN_WORDS = 0.25;
+const SUBJECT = 0.25;
 const FIGURE = 0.25;
 
 /** A longer question describes a whole idea, not a detail. */
@@ -27,10 +28,12 @@ export interface Span {
 
 function findDetail(query: Query, { sentences, topic }: Match): number {
   const wantsFigure = query.kind === 'when' || query.kind === 'amount';
+  const subject = query.terms.length === 1 && topic[0] === 0 ? query.terms[0]!.term : null;
   const scores = sentences.map(
-    ({ credits, hasCue }) =>
+    ({ credits, terms, hasCue }) =>
       (1 - OWN_WORDS) * coverage(query, credits, topic) +
       OWN_WORDS * coverage(query, credits) +
+ (terms[0] === subject ? SUBJECT : 0) +
       (wantsFigure && hasCue ? FIGURE : 0),
   );
   const best = Math.max(...scores);

@@ -13,6 +13,7 @@ import { isOutsideBooks } from './ranking/questionFeatures';
 
 const SENSES = 3;
 const LISTED = 8;
+const LONGEST_PHRASE = 80;
 
 /** A shorter word is within a slip of too many others for a correction to be trusted. */
 const SHORTEST_CORRECTED = 6;
@@ -86,7 +87,7 @@ export async function answerFromWords(
   const phrase = pattern
     ?.exec(typed)![1]!
     .replace(/^the (?:word|term|idiom|phrase|saying|expression) /, '');
-  if (!wanted || !phrase || POINTS_ELSEWHERE.test(phrase)) return null;
+  if (!wanted || !phrase || phrase.length > LONGEST_PHRASE || POINTS_ELSEWHERE.test(phrase)) return null;
   if (
     wanted === 'thing' &&
     (isOutsideBooks(query) || phrase.split(' ').some(isSmall) || phrase.length < 3)

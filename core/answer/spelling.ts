@@ -12,6 +12,9 @@ const PLACE_COST = 0.15;
 /** Spellings that cost no more than this above the best are tried as well. */
 const CLOSE_CALL = 0.75;
 
+/** The cost of keeping a word that only outside text has: it may be a rare name, or a slip there too. */
+const AS_TYPED = 0.5;
+
 export interface Spelling {
   word: string;
   /** Missing for a small word. */
@@ -36,12 +39,12 @@ async function libraryWordsLike(db: SqlReader, typed: string): Promise<string[]>
 /** What a word may have been meant as, among the words that the library uses, likeliest first. */
 async function respell(db: SqlReader, typed: string): Promise<Spelling[]> {
   const [suggested, alike] = await Promise.all([suggestSpellings(db, typed), libraryWordsLike(db, typed)]);
-  const words = [...new Set([...suggested.map((word) => wordsOf(word).join('')), ...alike])];
+  const words = [...new Set([...suggested.map((word) => wordsOf(word).join('')), ...alike, typed])];
   const vocabulary = await lookUpStems(db, words.map(stemOf));
-  const guesses = words.map((word, place) => ({
+  const guesses = words.filter((word) => word !== typed || vocabulary.get(stemOf(typed))?.articles).map((word, place) => ({
     word,
     known: isSmall(word) ? undefined : vocabulary.get(stemOf(word)),
-    cost: slipCost(typed, word) + PLACE_COST * Math.min(place, 2),
+    cost: word === typed ? AS_TYPED : slipCost(typed, word) + PLACE_COST * Math.min(place, 2),
   }));
   const most = Math.min(...guesses.map(({ cost }) => cost + CLOSE_CALL), 1.2 + typed.length / 6);
   const doubt = ({ cost, known }: Spelling): number => cost + (known?.lessons === 0 ? CLOSE_CALL : 0);

@@ -5,7 +5,7 @@ import { LANGUAGES } from '../library/languages';
 import { fitFor } from '../library/passage';
 import type { SqlReader } from '../ports';
 import { unknownWords } from '../words/speller';
-import { TOP, type Finding } from './cite';
+import type { Finding } from './cite';
 import { extract } from './extract';
 import type { Query } from './query';
 import type { Ranked } from './ranking/rank';
@@ -51,15 +51,19 @@ interface Gloss {
 async function findGloss(db: SqlReader, side: GlossSide, phrase: string, language: string | null, band: GradeBand): Promise<Gloss[]> {
   const key = glossKey(side, phrase);
   // Failing the very word, its singular or plural will do.
-  const rows = await db.all<Gloss & { isExact: number }>(
-    `SELECT id, grade, sentence, ${side}_key = ?1 AS isExact FROM glosses JOIN passages USING (number)
+  const rows = await db.all<Gloss & { word: string; isExact: number }>(
+    `SELECT id, grade, sentence, foreign_key AS word, ${side}_key = ?1 AS isExact FROM glosses JOIN passages USING (number)
      WHERE ${side}_key IN (?1, ?1 || 's', rtrim(?1, 's')) AND (${side}_key = ?1 OR ?3)
        AND language = coalesce(?2, language) AND ${fitFor(band)}
      ORDER BY kind DESC, sentence`,
     [key, language, Number(side === 'english' && key.length > 3)],
   );
   const distance = ({ grade }: Gloss): number => Math.abs(bandsAbove(band, grade));
-  return rows.sort((a, b) => b.isExact - a.isExact || distance(a) - distance(b)).slice(0, 1);
+  const [best, ...others] = rows.sort((a, b) => b.isExact - a.isExact || distance(a) - distance(b));
+  if (!best) return [];
+  // "Orange" is one word as a fruit and another as a color.
+  const second = others.find(({ word, isExact, grade }) => isExact && !word.includes(best.word) && !best.word.includes(word) && bandsAbove('6-8', grade) <= 0);
+  return second ? [best, second] : [best];
 }
 
 function toFindings(glosses: Gloss[]): Finding[] {
@@ -74,8 +78,8 @@ export async function translate(db: SqlReader, { query, typed, ranked }: { query
   const { text, languages } = query;
   // In "French fries in Spanish", the last one named is the one wanted.
   const language = text.split(' ').findLast((word) => languages.includes(word)) ?? null;
-  const english = captured([...TO_FOREIGN, MAYBE_TO_FOREIGN], text)?.replace(/^its /, 'it is ');
-  for (const phrases of english ? [[english], english.split(' and ').slice(0, TOP)] : []) {
+  const english = captured([...TO_FOREIGN, MAYBE_TO_FOREIGN], text);
+  for (const phrases of english ? [[english], english.split(' and ').slice(0, 2)] : []) {
     const glosses = await Promise.all(phrases.map((phrase) => findGloss(db, 'english', phrase, language, band)));
     if (glosses.every(([gloss]) => gloss)) return toFindings(glosses.flat());
   }

@@ -37,6 +37,8 @@ const CLOSING = anyOf(
   new RegExp(`\\b(?:(?:its |it is )?for (?:my |our )${SCHOOLWORK}|for homework|(?:i|we) have an? ${SCHOOLWORK})${DUE}$`),
 );
 
+const SMALL_TALK = /^(?:hi|hey|hello|(?:good)?bye|thanks|thank you|please|help|yes|no|ok|how are you|what is up|good (?:morning|night))$/;
+
 const PADDING = /\b(?:exactly|actually|basically|the heck|the hell)\b ?|\b(?:even|really) (?=(?:is|are|mean|work|do)\b)/g;
 
 function strip(text: string, filler: RegExp): string {
@@ -59,6 +61,7 @@ function spelledOut(question: string): string {
 /** A question's words without greetings and filler. "What a noun is" becomes "what is a noun". */
 export function plainWording(question: string): string {
   return strip(strip(spelledOut(question), OPENING), CLOSING)
+    .replace(SMALL_TALK, '')
     .replace(PADDING, '')
     .replace(/^(what|who|where) ((?:\w+ ){1,4})(is|are|was|were)$/, '$1 $3 $2')
     .replace(/^what ((?:\w+ ){1,4})means$/, 'what does $1mean')

@@ -15,6 +15,8 @@ export interface Card {
   sentences: string[];
   /** Terms that some sentence explains, as in "… is called the numerator". */
   explains: string;
+  /** Terms that open a clause, which then says what they do. */
+  subjects: string;
   /** The `keyOf` each whole thing that it names or explains. */
   defines: string;
   /** Its title has a qualifier, so something else goes by the same name. */

@@ -10,8 +10,8 @@ const FRAMES = [
   /^(\w+(?: \w+)?) (?:meaning|definition|facts|summary)$/,
   /\b((?:what|which) )(?:(?:kind|type|sort) of|(?:one )?of (?:the following|these)(?: statements)?|statement|(?:term|name|word) (?:is|was) (?:given|used))\b/,
   /\b(what is the )(?:(?:name|term|word) (?:for|given to)|name of)\b/,
-  /()\b(?:differences? between|(?:what is the )?difference$(?<=(?:vs|and|or) .*)|do (?:you|we) call|called|known as|the word(?= \w+(?: mean|$)))\b/g,
-  /()\b(?:most likely|best (?:describes|explains)|in order(?= to)|according(?= to)|takes? place|during|something|really|vs|versus)\b/g,
+  /()\b(?:differences? between|(?:what is the )?difference$(?<=(?:vs|and|or) .*)|do (?:you|we) call|called|(?:known|classified|described) as|an example of|the word(?= \w+(?: mean|$)))\b/g,
+  /()\b(?:most likely|mainly|best (?:describes|explains)|would best|(?<=the )main(?! (?:ideas?|characters?|clauses?|sequence|verbs?))|a student|in order(?= to)|according(?= to)|takes? place|during|something|really|vs|versus)\b/g,
 ];
 
 /** A question's words without its frame, so that "what does sum mean" is about "sum" alone. */

@@ -15,7 +15,7 @@ export type QuestionKind =
 /** The first that matches decides. */
 const KINDS: [QuestionKind, RegExp][] = [
   ['compare', /\b(?:vs|versus|differences?(?: between|$)|differ|different (?:from|than|to)|different$)\b|^compare\b/],
-  ['name', /\b(?:called|known as|do (?:you|we) call|(?:name|term|word) (?:for|of|given))\b|\bwhat is this \w+(?: \w+)?$/],
+  ['name', /\b(?:called|known as|do (?:you|we) call|(?:name|term|word) (?:for|of|given))\b|\bwhat is this \w+(?: \w+)?$|^(?!wh|how)(?:\w+ ){5,}(?:is an?|as|of|the|is)$/],
   ['when', /\b(?:what|which) (?:year|century|date|decade)\b|^when (?:was|were|did|is)\b/],
   ['amount', /\bhow (?:many|much|long|far|old|big|tall|high|deep|fast|hot|cold|heavy|often|large|wide)\b|\bwhat (?:temperature|percent\w*|age)\b/],
   ['name', /\bwhich\b/],

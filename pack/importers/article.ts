@@ -19,6 +19,8 @@ export interface Article {
   source: Source;
   /** Each is a list of sentences. */
   paragraphs: string[][];
+  /** Questions that a sentence is known to answer. */
+  answered?: { question: string; sentence: string }[];
 }
 
 /** Texts of about a lesson's length, cut between paragraphs where that is possible. */
@@ -41,7 +43,7 @@ function cutIntoPassages(paragraphs: string[][]): string[] {
     .map(({ text }) => text.trim());
 }
 
-export function articlePassages({ paragraphs, ...article }: Article): Draft[] {
+export function articlePassages({ paragraphs, answered = [], ...article }: Article): Draft[] {
   const texts = cutIntoPassages(paragraphs);
   // None of it was written for children, however short its sentences are.
   const grade = readingLevel(texts.slice(0, 3).join(' ')) <= 9 ? '6-8' : '9-12';
@@ -52,7 +54,7 @@ export function articlePassages({ paragraphs, ...article }: Article): Draft[] {
     grade,
     title: index === 0 ? article.title : `${article.title}, part ${index + 1}`,
     otherNames: index === 0 ? article.otherNames : [],
-    questions: [],
+    questions: answered.filter(({ sentence }) => text.includes(sentence)).map(({ question }) => question),
     body: escapeMarkdown(text),
     place: article.id,
   }));

@@ -41,7 +41,7 @@ const FACTS: Record<string, Record<string, string>> = {
   'People of @': {
     'The languages spoken in @ are': 'People and Society/Languages',
     'The religions of @ are': 'People and Society/Religions',
-    'The people in the largest cities of @ number': 'People and Society/Major urban areas - population',
+    'The largest cities of @, with how many live in each, are': 'People and Society/Major urban areas - population',
   },
   'Economy of @': {
     'The natural resources of @ are': 'Geography/Natural resources',
@@ -109,6 +109,10 @@ function profilePassages(file: TextFile): Draft[] {
       mature: false,
       source: SOURCE,
       paragraphs,
+      answered: paragraphs.flat().flatMap((sentence) => {
+ const subject = sentence.slice(0, sentence.indexOf(name) + name.length);
+ return title in FACTS ? [{ question: `What ${/^The (?:\w+ )*?\w+s (?:of|in|that|spoken) /.test(subject) ? 'are' : 'is'} ${subject.replace('The', 'the')}?`, sentence }] : [];
+ }),
     }),
   );
 }

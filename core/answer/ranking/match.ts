@@ -5,6 +5,9 @@ import type { Query } from '../query';
 /** For each of the question's terms, how well it is matched, from 0 to 1. */
 export type Credits = number[];
 
+/** "The second United States president" is "the second president". */
+const PASSED_OVER = new Set(['unit', 'state', 'american']);
+
 export interface LineMatch {
   credits: Credits;
   terms: string[];
@@ -16,6 +19,7 @@ export interface Match {
   asked: LineMatch[];
   sentences: (LineMatch & { hasCue: boolean })[];
   explains: Credits;
+  subjects: Credits;
   /** It names or explains the very thing that the question is about. */
   defines: boolean;
   /** The names and the context together: what any sentence may take as said. */
@@ -55,7 +59,7 @@ export function matcher(query: Query): (card: Card) => Match {
 
   return (card) => {
     const inOrder = union(size, []);
-    const matchLine = (line: string): LineMatch => {
+    const matchLine = (line: string, isProse = true): LineMatch => {
       const terms = splitTerms(line);
       const credits = union(size, []);
       let before: { at: number }[] | undefined;
@@ -64,10 +68,10 @@ export function matcher(query: Query): (card: Card) => Match {
         if (hits) {
           for (const { at, credit } of hits) {
             credits[at] = Math.max(credits[at]!, credit);
-            if (before?.some((hit) => hit.at === at - 1)) inOrder[at] = 1;
+            if (isProse && before?.some((hit) => hit.at === at - 1)) inOrder[at] = 1;
           }
         }
-        before = hits;
+        if (hits || !PASSED_OVER.has(term)) before = hits;
       }
       return { credits, terms };
     };
@@ -79,6 +83,6 @@ export function matcher(query: Query): (card: Card) => Match {
     });
     const topic = union(size, [...names, matchLine(card.context)].map(({ credits }) => credits));
     const found = union(size, [topic, ...[...asked, ...sentences].map(({ credits }) => credits)]);
-    return { names, asked, sentences, topic, found, explains: matchLine(card.explains).credits, defines: splitTerms(card.defines).includes(query.key), inOrder };
+    return { names, asked, sentences, topic, found, explains: matchLine(card.explains, false).credits, subjects: matchLine(card.subjects, false).credits, defines: splitTerms(card.defines).includes(query.key), inOrder };
   };
 }

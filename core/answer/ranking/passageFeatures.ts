@@ -49,7 +49,7 @@ function phraseFeatures(query: Query, { card }: Candidate, match: Match): Record
   };
 }
 
-function bodyFeatures(query: Query, { sentences, topic, explains }: Match): Record<string, number> {
+function bodyFeatures(query: Query, { sentences, topic, explains, subjects }: Match): Record<string, number> {
   const lines = sentences.map(({ credits }) => credits);
   const withTopic = lines.map((line) => coverage(query, line, topic));
   const cued = best(withTopic.filter((_, at) => sentences[at]!.hasCue));
@@ -68,7 +68,8 @@ function bodyFeatures(query: Query, { sentences, topic, explains }: Match): Reco
     sentenceFit: best(fits.map((fit, at) => fit * withTopic[at]!)),
     nameCueMissing: query.kind === 'who' || query.kind === 'where' ? best(withTopic) - cued : 0,
     explainsRarest: explains[rarest]!,
-    opensWithRarest: Number(sentences.some(({ terms }) => terms[0] === query.terms[rarest]!.term)),
+    opensWithRarest: subjects[rarest]!,
+    saysWhatItDoes: query.kind === 'other' ? subjects[0]! * best(withTopic) ** 3 : 0,
     repeats: coverage(query, repeats),
     explains: query.kind === 'define' ? coverage(query, explains) : 0,
     cueCover: cued,

@@ -16,7 +16,7 @@ const OUTSIDE_BOOKS = {
     /\b(?:mr|mrs|ms|miss|teachers?|professor|prof|coach|principal of|homework|due|worksheet|syllabus|locker|password|answer key|answers (?:to|for))\b/,
     /\b(?:page|question|number|problem|chapter|unit|lesson|week|sentence|exercise|figure|table) \d|\bpart [a-e]\b(?! \w+ plays)|\b(?:what|which) (?:page|room|time (?:is|does|do))\b|\bon the (?:\w+ )?(?:test|quiz|exam|final|board)\b/,
   ),
-  taste: /\b(?:best|worst|better|coolest|cutest|prettiest|nicest|funniest|easiest|hardest|favou?rite|boring|annoying|fun|pretty|cool)\b/,
+  taste: /\b(?:(?<!would )best(?! (?:way|for|describes|explains))|worst|better|coolest|cutest|prettiest|nicest|funniest|easiest|hardest|favou?rite|boring|annoying|fun|pretty|cool)\b/,
   pointing: /^(?:\w+ ){0,5}(?:this|these|he|she|they)\b(?: \w+){0,5}$|\bin the (?:picture|photo|diagram|video)\b/,
 };
 

@@ -4,8 +4,8 @@ import type { Query } from '../query';
 import { coverage, type Match } from './match';
 import type { Features } from './network';
 
-/** In log odds. A passage that lacks one of the question's words must be surer than one that has all. */
-const SURE_ENOUGH = { complete: -0.2, partial: 0.2 };
+/** In log odds. A passage that lacks a word of a short question must be surer. */
+const SURE_ENOUGH = { usual: -0.2, partial: 0.2 };
 const NEAR_ENOUGH = -4;
 const BEYOND_DOUBT = 2;
 
@@ -47,7 +47,7 @@ export function judge(query: Query, { subject }: Candidate, match: Match, featur
   const topic = coverage(query, match.topic, ...match.asked.map(({ credits }) => credits));
   const isWrittenForIt = features.askedExact === 1;
   return {
-    answers: odds >= SURE_ENOUGH[features.complete ? 'complete' : 'partial'] && !(subject === 'languages' && isInOtherLanguage(query, match)) && !missesName(query, match) && (isWrittenForIt || !OFFICE_HOLDER.test(query.text)),
+    answers: odds >= SURE_ENOUGH[!features.complete && query.terms.length <= SHORT_QUESTION ? 'partial' : 'usual'] && !(subject === 'languages' && isInOtherLanguage(query, match)) && !missesName(query, match) && (isWrittenForIt || !OFFICE_HOLDER.test(query.text)),
     isNear: odds >= NEAR_ENOUGH && topic > 1 - NEARLY_ALL,
     isTopic: topic >= NEARLY_ALL,
     teaches: isWrittenForIt || match.defines || odds >= BEYOND_DOUBT,

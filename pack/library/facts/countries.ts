@@ -12,6 +12,8 @@ const TERRITORIES =
   'AI AS AW BL BM CW FK FO GF GG GI GL GP GU IM JE KY MF MP MQ NC PF PM PN PR RE SH SX TC VG VI WF YT';
 const DISPUTED = 'PS TW XK';
 
+const QUESTIONS = ['Where is @?', 'What continent is @ in?', 'What is the capital of @?', 'What language do they speak in @?', 'What is the currency of @?'];
+
 /** Where one city's name would mislead. */
 const CAPITALS: Record<string, string> = {
   BO: 'The constitutional capital of Bolivia is Sucre, and its government sits in La Paz.',
@@ -59,7 +61,7 @@ export function countryEntries(): Draft[] {
           unit: 'Countries and territories by continent',
           title: country.name,
           otherNames: country.alias ?? [],
-          questions: [],
+          questions: QUESTIONS.map((question) => question.replace('@', inSentence(country.name))),
         },
         describe(country),
       ),

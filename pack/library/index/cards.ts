@@ -22,6 +22,11 @@ function shortNames({ draft, sentences }: Reading): string[][] {
   return [...draft.title.replace(/, part \d+$/, '').split(/,? and |, /), ...surname].map(wordsOf);
 }
 
+function subjectsOf(sentence: string): string[] {
+  const clauses = sentence.matchAll(/(?:^|[,;:] )(?:(?:and|but|while|in|during) )?(?:(?:an?|the) )?(\w+)(?:, [^,]+ | [^,;:]+ )/gi);
+  return [...clauses].map(([, subject]) => subject!.toLowerCase());
+}
+
 function cuesIn(sentence: string): string[] {
   return Object.entries(CUES)
     .filter(([, pattern]) => pattern.test(sentence))
@@ -46,6 +51,7 @@ export function makeCard(reading: Reading, lexicon: Lexicon, weightOf: (term: st
     asked: reading.asked.map((words) => ({ ...phrase(withoutFrame(words)), kind: kindOf(words) })),
     sentences: reading.sentences.map(({ text, words }) => [...telling(words), ...cuesIn(text)].join(' ')),
     explains: [...new Set(explained.flatMap(telling))].join(' '),
+    subjects: [...new Set(reading.sentences.flatMap(({ text }) => telling(subjectsOf(text))))].join(' '),
     defines: [...new Set(defined.map((words) => keyOf(lexicon.phraseTerms(words))))].join(' '),
     hasNamesake: (reading.isQualified && reading.draft.kind !== 'article') || undefined,
     gerunds: telling(reading.names.flat().filter((word) => /ings?$/.test(word))).join(' '),

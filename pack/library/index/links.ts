@@ -89,7 +89,7 @@ export function findLinks(passages: Linkable[], weightOf: (term: string) => numb
     ]),
   );
 
-  return profiles.flatMap((passage) => {
+  return profiles.flatMap((passage, at) => {
     const { number, draft } = passage;
     const onShelf = shelves.get(draft.subject + draft.grade);
     const mentioned = [...passage.vector.keys()].flatMap((term) => onShelf?.get(term) ?? []);
@@ -110,6 +110,9 @@ export function findLinks(passages: Linkable[], weightOf: (term: string) => numb
         same.set(grade, same.get(grade) ?? lesson);
       else if (grade === draft.grade && subject === draft.subject) next.push(lesson);
     }
+    // Failing any that are alike, the unit's next lessons follow on.
+    const following = [1, 2, -1].flatMap((step) => profiles[at + step] ?? []);
+    next.push(...following.filter((lesson) => lesson.draft.kind === 'lesson' && lesson.draft.unit === draft.unit && !next.includes(lesson)));
     return [
       ...[...same.values()].map((lesson): Link => ({
         number,

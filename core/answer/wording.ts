@@ -32,7 +32,7 @@ const OPENING = anyOf(
 );
 
 const CLOSING = anyOf(
-  /(?<!\b(?:for|say|spell|of|is|define) )\b(?:please|thanks|thank you|lol|again|anyways?|or what|asap|(?:to|for) me|for (?:kids|dummies|school)|help(?: me)?(?= please)|please help(?: me)?)$/,
+  /(?<!\b(?:(?:spanish|french|german|word) for|say|spell|meaning of|define) )\b(?:please|thanks|thank you|lol|again|anyways?|or what|asap|(?:to|for) me|for (?:kids|dummies|school)|help(?: me)?(?= please)|please help(?: me)?)$/,
   /\b(?:in (?:simple|easy|plain) (?:words|terms|english)|simply|like i am (?:\d+|five)|step by step|i (?:(?:do not|never) (?:get|understand) (?:it|them|this)|forgot|am confused))$/,
   new RegExp(`\\b(?:(?:its |it is )?for (?:my |our )${SCHOOLWORK}|for homework|(?:i|we) have an? ${SCHOOLWORK})${DUE}$`),
 );

@@ -5,7 +5,7 @@ import { coverage, type Match } from './match';
 import type { Features } from './network';
 
 /** In log odds. A passage that lacks a word of a short question must be surer. */
-const SURE_ENOUGH = { usual: -0.2, partial: 0.2 };
+const SURE_ENOUGH = { plainly: -1.5, usual: -0.2, partial: 0.2 };
 const NEAR_ENOUGH = -4;
 const BEYOND_DOUBT = 2;
 
@@ -43,11 +43,17 @@ function missesName({ terms }: Query, { found }: Match): boolean {
   return terms.length <= SHORT_QUESTION && terms.some(({ word, proper }, at) => found[at] === 0 && proper >= NEARLY_ALL && !GOES_UNSAID.test(word));
 }
 
+function sureEnough({ terms }: Query, { complete, saysWhatItDoes }: Features): number {
+  // "Ribosomes build proteins" answers "what do ribosomes do", however little else its passage has on them.
+  if (terms.length === 1 && terms[0]!.lessons < COMMON && saysWhatItDoes === 1) return SURE_ENOUGH.plainly;
+  return !complete && terms.length <= SHORT_QUESTION ? SURE_ENOUGH.partial : SURE_ENOUGH.usual;
+}
+
 export function judge(query: Query, { subject }: Candidate, match: Match, features: Features, odds: number): Verdict {
   const topic = coverage(query, match.topic, ...match.asked.map(({ credits }) => credits));
   const isWrittenForIt = features.askedExact === 1;
   return {
-    answers: odds >= SURE_ENOUGH[!features.complete && query.terms.length <= SHORT_QUESTION ? 'partial' : 'usual'] && !(subject === 'languages' && isInOtherLanguage(query, match)) && !missesName(query, match) && (isWrittenForIt || !OFFICE_HOLDER.test(query.text)),
+    answers: odds >= sureEnough(query, features) && !(subject === 'languages' && isInOtherLanguage(query, match)) && !missesName(query, match) && (isWrittenForIt || !OFFICE_HOLDER.test(query.text)),
     isNear: odds >= NEAR_ENOUGH && topic > 1 - NEARLY_ALL,
     isTopic: topic >= NEARLY_ALL,
     teaches: isWrittenForIt || match.defines || odds >= BEYOND_DOUBT,

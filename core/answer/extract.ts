@@ -18,7 +18,7 @@ const FIGURE = 0.25;
 const MOST_DETAIL_TERMS = 6;
 
 const LEANS_ON_LAST =
-  /^(?:Its?|Their|He|His|She|Her|This|That|These|Those|So|But|Both|Others?|Such|Next|Finally|Instead|However|The (?:other|rest|same|result))\b|^(?:\S+ ){0,4}(?:[Tt]hey|[Tt]hen|also)\b|\b(?:this|these|there(?! (?:is|are))|exceptions?)\b|\b(?:it|them|too)\.$/;
+  /^(?:Its?|Their|He|His|She|Her|This|That|These|Those|So|But|Both|Others?|Such|Next|Finally|Instead|However|The (?:other|rest|same|result))\b|^(?:\S+ ){0,4}(?:[Tt]hey|[Tt]hen|also)\b|\b(?:this|these|there(?! (?:is|are))|exceptions?)\b|^(?:\S+ ){0,8}(?:it|them)\.$|\btoo\.$/;
 
 /** Sentences of a passage, counted from 0: where an answer should start, and what it must reach. */
 export interface Span {
@@ -33,19 +33,28 @@ function findDetail(query: Query, { sentences, topic }: Match): number {
     ({ credits, terms, hasCue }) =>
       (1 - OWN_WORDS) * coverage(query, credits, topic) +
       OWN_WORDS * coverage(query, credits) +
- (terms[0] === subject ? SUBJECT : 0) +
+      (terms[0] === subject ? SUBJECT : 0) +
       (wantsFigure && hasCue ? FIGURE : 0),
   );
   const best = Math.max(...scores);
-  return Math.max(0, scores.findIndex((score) => score > best - WORTH_SKIPPING));
+  return Math.max(
+    0,
+    scores.findIndex((score) => score > best - WORTH_SKIPPING),
+  );
 }
 
 /** Whether the sentences before the detail are needed too. */
-function needsOpening(query: Query, { asked, names, sentences, topic }: Match, detail: number): boolean {
+function needsOpening(
+  query: Query,
+  { asked, names, sentences, topic }: Match,
+  detail: number,
+): boolean {
   const { kind, terms } = query;
   const sentence = sentences[detail]!;
   const isTitleAsked = names.some(({ credits }) => coverage(query, credits) > 0);
-  const repeatsTitle = names.some((name) => name.terms.some((term) => sentence.terms.includes(term)));
+  const repeatsTitle = names.some((name) =>
+    name.terms.some((term) => sentence.terms.includes(term)),
+  );
   return (
     kind === 'compare' ||
     names.some((name) => keyOf(name.terms) === query.key && kind === 'define') ||
@@ -53,7 +62,11 @@ function needsOpening(query: Query, { asked, names, sentences, topic }: Match, d
     terms.length > MOST_DETAIL_TERMS ||
     coverage(query, sentence.credits, topic) < 1 - WORTH_SKIPPING ||
     // A lesson opens with the answer to its first question.
-    (!!asked[0] && coverage(query, asked[0].credits) > 0.9 && kind !== 'when' && kind !== 'amount' && kind !== 'define') ||
+    (!!asked[0] &&
+      coverage(query, asked[0].credits) > 0.9 &&
+      kind !== 'when' &&
+      kind !== 'amount' &&
+      kind !== 'define') ||
     (['why', 'how', 'method', 'whether'].includes(kind) && detail < 3) ||
     // The title may itself be the answer.
     (['name', 'who', 'where'].includes(kind) && !isTitleAsked && !repeatsTitle)
@@ -67,18 +80,28 @@ export function spanFor(query: Query, match: Match): Span {
 }
 
 /** Neighbouring sentences that fit, starting earlier if the first could not stand alone. */
-export function extract(text: string, span: Span = { start: 0, detail: 0 }, mostWords = ANSWER_WORDS): string {
+export function extract(
+  text: string,
+  span: Span = { start: 0, detail: 0 },
+  mostWords = ANSWER_WORDS,
+): string {
   const sentences = splitSentences(text);
   const lengths = sentences.map(countWords);
-  const fits = (from: number, to: number): boolean => lengths.slice(from, to).reduce((sum, words) => sum + words, 0) <= mostWords;
+  const fits = (from: number, to: number): boolean =>
+    lengths.slice(from, to).reduce((sum, words) => sum + words, 0) <= mostWords;
   let { start } = span;
   let end = sentences.length;
-  while (start > 0 && LEANS_ON_LAST.test(sentences[start]!) && !sentences[start]!.includes(' is "')) start--;
+  while (start > 0 && LEANS_ON_LAST.test(sentences[start]!) && !sentences[start]!.includes(' is "'))
+    start--;
   while (start < span.detail && !fits(start, span.detail + 1)) start++;
   while (end > span.detail + 1 && !fits(start, end)) end--;
   return sentences.slice(start, end).join(' ');
 }
 
-export function findingIn({ id, match }: { id: string; match: Match }, query: Query, mostWords = ANSWER_WORDS): Finding {
+export function findingIn(
+  { id, match }: { id: string; match: Match },
+  query: Query,
+  mostWords = ANSWER_WORDS,
+): Finding {
   return { id, quote: ({ text }) => extract(text, spanFor(query, match), mostWords) };
 }

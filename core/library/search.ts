@@ -2,7 +2,7 @@ import type { SqlReader } from '../ports';
 import { onShelf, type Page, type Shelf } from './browse';
 import { excerptOf, highlight, type Highlighted } from './highlight';
 import { getPassages, type Passage } from './passage';
-import { isSmall, keyOf, stemOf, wordsOf } from './terms';
+import { compoundAt, isSmall, keyOf, stemOf, wordsOf } from './terms';
 import { matchAny } from './vocabulary';
 
 export type { Highlighted };
@@ -54,14 +54,25 @@ export async function searchLibrary(
   if (words.length === 0) return [];
 
   const stems = words.map(stemOf);
+  const compound = typed.length === 2 && compoundAt(typed, 0);
+  const joined = compound ? [stemOf(compound)] : [];
   const [forms, completions] = await Promise.all([
     formsOf(db, stems),
-    isSmall(typed.at(-1)!) || /\W$/.test(query) ? [] : completionsOf(db, words.at(-1)!),
+    isSmall(typed.at(-1)!) || !/\p{L}{2}$/u.test(query) ? [] : completionsOf(db, words.at(-1)!),
   ]);
   const terms = stems.map((stem) => forms.find((form) => form.stem === stem)?.term ?? stem);
   const whole = terms.map((term) => matchAny([term]));
-  const completed = [...whole.slice(0, -1), matchAny([terms.at(-1)!, ...completions.map(({ term }) => term)])];
+  const completed = [
+    ...whole.slice(0, -1),
+    matchAny([terms.at(-1)!, ...completions.map(({ term }) => term)]),
+  ];
 
+  // Nearly every passage holds "the", so small words alone are looked for in titles.
+  const expression = (needed: string[]): string =>
+    [
+      `${words.every(isSmall) ? 'names: ' : ''}(${needed.join(' AND ')})`,
+      ...joined.map((term) => matchAny([term])),
+    ].join(' OR ');
   const inIndex = (index: string, tier: number): string =>
     `SELECT rowid AS number, ${tier} AS tier, bm25(${index}, 12, 3, 1) AS score,
        rowid IN (SELECT rowid FROM ${index}(?2)) AS isWhole,
@@ -74,11 +85,28 @@ export async function searchLibrary(
      CROSS JOIN passages USING (number) WHERE ${where}
      ORDER BY isTitle DESC, isNamed DESC, isWhole DESC, tier, isNamed AND grade = ? DESC, score, number
      LIMIT ? OFFSET ?`,
-    [completed.join(' AND '), whole.join(' AND '), `names: "${keyOf(terms)}"`, query.trim().slice(0, 300), ...params, shelf.reader, page.limit, page.offset],
+    [
+      expression(completed),
+      expression(whole),
+      `names: ${matchAny([keyOf(terms), ...joined.map((term) => keyOf([term]))])}`,
+      query.trim().slice(0, 300),
+      ...params,
+      shelf.reader,
+      page.limit,
+      page.offset,
+    ],
   );
 
-  const marked = new Set([...stems, ...[...forms, ...completions].map(({ stem }) => stem)]);
-  const passages = await getPassages(db, rows.map(({ id }) => id), shelf.reader);
+  const marked = new Set([
+    ...stems,
+    ...joined,
+    ...[...forms, ...completions].map(({ stem }) => stem),
+  ]);
+  const passages = await getPassages(
+    db,
+    rows.map(({ id }) => id),
+    shelf.reader,
+  );
   return passages.map((passage) => ({
     passage,
     title: highlight(passage.title, marked),

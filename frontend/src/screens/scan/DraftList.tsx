@@ -1,7 +1,7 @@
 import { headline } from '@chalkpack/core/text/cut';
+import { momentLabel } from '@chalkpack/core/text/days';
 import type { ScanDraft } from '@chalkpack/schemas/records/scan';
 import { useNavigation } from '@react-navigation/native';
-import { format } from 'date-fns/format';
 import { useState, type ReactNode } from 'react';
 import { IconButton } from '../../components/Button';
 import { DeleteDialog } from '../../components/Dialog';
@@ -34,7 +34,7 @@ export function DraftList({ sendTo, adding }: Props): ReactNode {
           <Row
             key={draft.id}
             title={nameOf(draft)}
-            detail={format(draft.createdAt, 'MMM d, p')}
+            detail={momentLabel(draft.createdAt)}
             onPress={() => navigation.navigate('ScanReview', { id: draft.id, sendTo })}
             after={
               <IconButton

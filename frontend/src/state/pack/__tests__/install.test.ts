@@ -4,7 +4,7 @@ import { PART_SIZE } from '@chalkpack/test/fakes/packServer';
 import { seededRandom } from '@chalkpack/test/fakes/random';
 import { fakeServices } from '@chalkpack/test/fakes/services';
 import { openStore } from '../../store';
-import { downloadPack, pauseDownloads, removePackFile, resumeDownloads } from '../install';
+import { checkPack, downloadPack, pauseDownloads, removePackFile, resumeDownloads } from '../install';
 
 /** Noise, so that gzip leaves it six parts long. */
 function noise(seed, length = 5.5 * PART_SIZE) {
@@ -215,4 +215,20 @@ test('the library is in use while the rest arrives, and a model too large for th
 
   await store.dispatch(removePackFile('voice.bin'));
   expect(services.disk.contents.size).toBe(1);
+});
+
+test('a check offers again an extra whose file was cut short or removed', async () => {
+  const files = { 'library.db': LIBRARY, 'voice.bin': noise(2, 99), 'model.gguf': noise(3, 99) };
+  await server.publish(files);
+  await install(...Object.keys(files));
+  const [, voice, model] = store.getState().records.packFiles;
+  const afterCheck = async () => {
+    await store.dispatch(checkPack());
+    return store.getState().records.packFiles.map(({ id }) => id);
+  };
+
+  await services.files.write(model.path, new Uint8Array(9));
+  expect(await afterCheck()).toEqual(['library.db', 'voice.bin']);
+  await services.files.remove(voice.path);
+  expect(await afterCheck()).toEqual(['library.db']);
 });

@@ -1,9 +1,10 @@
 import { NavigationContainer, DarkTheme, DefaultTheme } from '@react-navigation/native';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useReducer, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { ToastHost } from './components/toast';
+import { CloseScreens } from './hooks/closeScreens';
 import { useAppDispatch, useSetting } from './hooks/store';
 import { useModelUpkeep } from './hooks/useModelUpkeep';
 import { PackProvider } from './hooks/usePack';
@@ -56,6 +57,7 @@ function ChosenLook({ children }: { children: ReactNode }): ReactNode {
 function Main(): ReactNode {
   const dispatch = useAppDispatch();
   const setupSeen = useSetting('setupSeen');
+  const [closings, closeScreens] = useReducer((count: number) => count + 1, 0);
   const { colors, dark } = useLook();
   const base = dark ? DarkTheme : DefaultTheme;
   const theme = {
@@ -71,8 +73,10 @@ function Main(): ReactNode {
     <>
       <SavingBanner>
         {setupSeen ? (
-          <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
-            <Tabs />
+          <NavigationContainer key={closings} theme={theme} documentTitle={{ enabled: false }}>
+            <CloseScreens value={closeScreens}>
+              <Tabs />
+            </CloseScreens>
           </NavigationContainer>
         ) : (
           <SetupScreen />

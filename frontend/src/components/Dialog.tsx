@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { corner, MOTION_MS, space } from '../theme/measures';
 import { useLook } from '../theme/theme';
 import { Button } from './Button';
+import { DoubleTapShield } from './DoubleTapShield';
 import { Icon } from './Icon';
 import { AboveKeyboard } from './keyboard';
 import { Group, Wrap } from './layout';
@@ -67,6 +68,7 @@ export function Dialog({
           </ScrollView>
         </View>
       </AboveKeyboard>
+      <DoubleTapShield />
     </Modal>
   );
 }

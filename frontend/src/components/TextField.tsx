@@ -9,6 +9,7 @@ import { keepHyphens } from './hyphens';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Unavailable } from './Touchable';
+import { useSinglePress } from './useSinglePress';
 
 export interface TextFieldProps extends TextInputProps {
   label: string;
@@ -46,6 +47,7 @@ export function TextField(props: TextFieldProps): ReactNode {
   const { colors, textScale, dark } = useLook();
   const [focused, setFocused] = useState(false);
   const unavailable = use(Unavailable);
+  const submit = useSinglePress(input.onSubmitEditing);
   const lineHeight = typeStyle(size, useTextZoom()).lineHeight!;
   const multiline = input.multiline ?? growTo !== undefined;
   const borderColor = error ? colors.bad : focused ? colors.accent : colors.edge;
@@ -86,6 +88,7 @@ export function TextField(props: TextFieldProps): ReactNode {
               {...input}
               {...(unavailable && { readOnly: true, 'aria-disabled': true })}
               onChangeText={(text) => input.onChangeText?.(keepHyphens(input.value ?? '', text))}
+              onSubmitEditing={input.onSubmitEditing && submit}
               onFocus={(event) => {
                 setFocused(true);
                 input.onFocus?.(event);

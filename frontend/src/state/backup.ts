@@ -94,8 +94,8 @@ export function restoreBackup({ records, files }: CheckedBackup): Thunk<Promise<
 function swapRecords(records: UserRecords): Thunk<Promise<void>> {
   return async (dispatch, getState, { saved }) => {
     const before = userRecords(getState().records);
-    const { installId, packVersion, setupSeen } = selectSettings(getState());
-    const settings = [{ ...records.settings[0]!, installId, packVersion, setupSeen }];
+    const { installId, packVersion, setupSeen, lastTab } = selectSettings(getState());
+    const settings = [{ ...records.settings[0]!, installId, packVersion, setupSeen, lastTab }];
     dispatch(replaceCollections({ ...records, settings }));
     try {
       await saved();

@@ -1,7 +1,7 @@
 import { explain } from '@chalkpack/core/refusal';
 import { plural } from '@chalkpack/core/text/amounts';
 import { momentLabel } from '@chalkpack/core/text/days';
-import { useState, type ReactNode } from 'react';
+import { use, useState, type ReactNode } from 'react';
 import { Dialog } from '../../components/Dialog';
 import { Group } from '../../components/layout';
 import { Notice } from '../../components/Notice';
@@ -9,6 +9,7 @@ import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { showToast } from '../../components/toast';
 import { Unavailable } from '../../components/Touchable';
+import { CloseScreens } from '../../hooks/closeScreens';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { restoreBackup, type CheckedBackup, type UserRecords } from '../../state/backup';
 
@@ -39,6 +40,7 @@ interface Props {
 
 export function RestoreDialog({ backup, onClose }: Props): ReactNode {
   const dispatch = useAppDispatch();
+  const closeScreens = use(CloseScreens);
   const [here] = useState(useAppSelector(({ records }) => summary(records)));
   const [restoring, setRestoring] = useState(false);
   const [problem, setProblem] = useState<string | null>(null);
@@ -48,7 +50,8 @@ export function RestoreDialog({ backup, onClose }: Props): ReactNode {
     setProblem(null);
     try {
       await dispatch(restoreBackup(backup));
-      onClose();
+      // An editor left open in any tab would write its old text over what was restored.
+      closeScreens();
       showToast('Your backup is restored');
     } catch (error) {
       setProblem(explain(error));

@@ -14,5 +14,5 @@ interface Props extends Omit<KeyProps, 'face' | 'points'> {
 /** A math key, whose label grows with the text size for as long as it fits. */
 export function KeyButton({ face: { name, label }, size = 22, ...key }: Props): ReactNode {
   const points = Math.min(size * useTextZoom(), LABEL_ROOM / (label.length * LETTER_WIDTH));
-  return <Key {...key} aria-label={name} face={label} points={points} />;
+  return <Key {...key} repeats aria-label={name} face={label} points={points} />;
 }

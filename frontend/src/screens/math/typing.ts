@@ -1,5 +1,5 @@
 import { entryOf, type Entry } from '@chalkpack/core/math/calculator/entry';
-import { useState } from 'react';
+import { useState, type SetStateAction } from 'react';
 import { Platform, type TextInputProps } from 'react-native';
 
 /** A phone's help with prose only damages math. */
@@ -23,8 +23,8 @@ export const FOR_A_NUMBER = {
 
 interface KeyedField {
   entry: Entry;
-  /** Changes the text and moves the cursor. */
-  setEntry: (entry: Entry) => void;
+  /** Changes the text and moves the cursor. A function sees the keys that are not drawn yet. */
+  setEntry: (next: SetStateAction<Entry>) => void;
   inputProps: TextInputProps;
 }
 
@@ -34,7 +34,11 @@ export function useKeyedField(initial: string): KeyedField {
   const [field, setField] = useState({ ...entryOf(initial), isDictated: false });
   return {
     entry: field,
-    setEntry: (entry) => setField({ ...entry, isDictated: true }),
+    setEntry: (next) =>
+      setField((before) => ({
+        ...(typeof next === 'function' ? next(before) : next),
+        isDictated: true,
+      })),
     inputProps: {
       ...AS_TYPED,
       value: field.text,

@@ -5,6 +5,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
+import { DoubleTapShield } from '../../components/DoubleTapShield';
 import { Emoji, Icon } from '../../components/Icon';
 import { Group, Section, Wrap } from '../../components/layout';
 import { Row } from '../../components/Row';
@@ -16,7 +17,6 @@ import type { Recap } from '../../tools/activity';
 import { Announced } from '../../tools/parts/Announced';
 import { Pop } from '../../tools/parts/Pop';
 import { ACTIVITIES, type ActivityId } from '../../tools/registry';
-import { DoubleTapShield } from '../../tools/parts/DoubleTapShield';
 import { useReadMore } from './useReadMore';
 import { useReviewBadge } from './useReviewBadge';
 

@@ -2,6 +2,7 @@ import type { Round } from '@chalkpack/core/practice/round';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
+import { DoubleTapShield } from '../../components/DoubleTapShield';
 import { Emoji } from '../../components/Icon';
 import { Wrap } from '../../components/layout';
 import { Text } from '../../components/Text';
@@ -9,7 +10,6 @@ import { space } from '../../theme/measures';
 import type { Recap } from '../../tools/activity';
 import { Announced } from '../../tools/parts/Announced';
 import { Pop } from '../../tools/parts/Pop';
-import { DoubleTapShield } from '../../tools/parts/DoubleTapShield';
 import { useReadMore } from './useReadMore';
 
 const CHEERS = ['That’s right!', 'Yes!', 'Nice one!', 'You got it!', 'Spot on!', 'Well done!'];

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 
-/** For a screen that was left open while its subject went, as in a restore. */
+/** For a screen that was left open while its subject was deleted. */
 export function SubjectGone(): ReactNode {
   const navigation = useNavigation();
   return (
@@ -11,7 +11,7 @@ export function SubjectGone(): ReactNode {
       <EmptyState
         emoji="🍃"
         title="This subject is gone"
-        detail="It was deleted, or replaced by a backup."
+        detail="It was deleted."
         action={{
           label: 'See subjects',
           onPress: () => navigation.dispatch(StackActions.popTo('Subjects')),

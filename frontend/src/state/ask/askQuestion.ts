@@ -7,7 +7,7 @@ import { generateAnswer } from '../model/generateAnswer';
 import { selectWouldGenerate } from '../model/status';
 import { selectSettings } from '../settings';
 import type { Thunk } from '../store';
-import { keepAnswer } from './history';
+import { entryFor, keepAnswer } from './history';
 
 export interface AskRequest {
   question: string;
@@ -52,10 +52,11 @@ export function askQuestion(
     }
     if (found.kind === 'safety') return show({ kind: 'safety', text: answerText(found) });
 
-    const standing: Reply =
-      found.kind === 'no-pack'
-        ? { kind: 'no-pack' }
-        : { kind: 'answer', entry: dispatch(keepAnswer(asked, found)), onward: found };
+    const first = found.kind === 'no-pack' ? null : dispatch(entryFor(asked, found));
+    if (first) dispatch(keepAnswer(first));
+    const standing: Reply = first
+      ? { kind: 'answer', entry: first, onward: found }
+      : { kind: 'no-pack' };
     const libraryAnswer = found.kind === 'library' ? answerText(found) : null;
     const isFinal = request.lead !== undefined || found.kind === 'math' || found.kind === 'word';
     const { totalMemory } = services.device;
@@ -67,13 +68,11 @@ export function askQuestion(
       generateAnswer({ ...question, passages: found.passages, libraryAnswer }, stop),
     );
     const fellBack = onlineAnswers && !stop.aborted && generated?.mode !== 'online';
-    if (generated)
-      show({
-        kind: 'answer',
-        entry: dispatch(keepAnswer(asked, found, generated)),
-        onward: found,
-        fellBack,
-      });
-    else show(standing.kind === 'answer' ? { ...standing, fellBack } : standing);
+    if (!generated) return show(standing.kind === 'answer' ? { ...standing, fellBack } : standing);
+
+    const entry = dispatch(entryFor(asked, found, generated));
+    const wasDeleted = first && !getState().records.askEntries.some(({ id }) => id === first.id);
+    if (!wasDeleted) dispatch(keepAnswer(entry));
+    show({ kind: 'answer', entry, onward: found, fellBack });
   };
 }

@@ -4,7 +4,7 @@ import type { GeneratedAnswer } from '@chalkpack/core/generate/generate';
 import { headline } from '@chalkpack/core/text/cut';
 import type { AskEntry } from '@chalkpack/schemas/records/ask';
 import { createSelector } from '@reduxjs/toolkit';
-import { commit, put, remove } from '../records';
+import { commit, put, remove, replaceCollections } from '../records';
 import type { AppState, Thunk } from '../store';
 
 const EXCERPT_LENGTH = 400;
@@ -14,12 +14,23 @@ export type Asked = Pick<AskEntry, 'question' | 'gradeBand' | 'subjectId'>;
 /** Newest first. */
 export const selectHistory = createSelector(
   (state: AppState) => state.records.askEntries,
-  (entries) =>
-    [...entries].reverse().sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt)),
+  (entries) => [...entries].reverse(),
 );
 
-/** Puts an answer in the history, in place of any earlier one to the same question and band. */
-export function keepAnswer(
+function selectAnswerTo(state: AppState, asked: Asked): AskEntry | undefined {
+  return state.records.askEntries.find(
+    ({ question, gradeBand }) => question === asked.question && gradeBand === asked.gradeBand,
+  );
+}
+
+/** A subject can be deleted while an answer is on its way, or is waiting for Undo. */
+function withLivingSubject(state: AppState, entry: AskEntry): AskEntry {
+  const isThere = state.records.subjects.some(({ id }) => id === entry.subjectId);
+  return isThere ? entry : { ...entry, subjectId: null };
+}
+
+/** An answer as the history holds it, under the id of any earlier one to the same question and band. */
+export function entryFor(
   asked: Asked,
   found: Answer,
   generated?: GeneratedAnswer,
@@ -29,12 +40,9 @@ export function keepAnswer(
       generated?.parts.map(({ text, passageId }) => ({ text, citation: passageId })) ?? found.parts;
     const answer = { ...found, parts };
     const citations = citationsOf(answer);
-    const earlier = getState().records.askEntries.find(
-      ({ question, gradeBand }) => question === asked.question && gradeBand === asked.gradeBand,
-    );
-    const entry: AskEntry = {
+    return {
       ...asked,
-      id: earlier?.id ?? services.newId(),
+      id: selectAnswerTo(getState(), asked)?.id ?? services.newId(),
       createdAt: services.now().toISOString(),
       kind: found.kind === 'no-pack' || found.kind === 'safety' ? 'none' : found.kind,
       mode: generated?.mode ?? 'offline',
@@ -54,22 +62,31 @@ export function keepAnswer(
           credit: creditOf(source),
         })),
     };
-    dispatch(commit(put('askEntries', entry)));
-    return entry;
   };
 }
 
-/** Gives a function that brings them back. */
+/** Puts an answer first in the history. The order does not rest on the clock, which can be set back. */
+export function keepAnswer(entry: AskEntry): Thunk {
+  return (dispatch, getState) => {
+    const kept = withLivingSubject(getState(), entry);
+    dispatch(commit(remove('askEntries', entry.id), put('askEntries', kept)));
+  };
+}
+
+/** Gives a function that puts them back in their places, but for any that were asked again. */
 export function forgetAnswers(entries: readonly AskEntry[]): Thunk<() => void> {
-  return (dispatch) => {
-    dispatch(
-      commit(
-        remove(
-          'askEntries',
-          entries.map(({ id }) => id),
-        ),
-      ),
-    );
-    return () => void dispatch(commit(put('askEntries', entries)));
+  return (dispatch, getState) => {
+    const before = getState().records.askEntries;
+    const ids = new Set(entries.map(({ id }) => id));
+    dispatch(commit(remove('askEntries', [...ids])));
+    return () => {
+      const state = getState();
+      const askEntries = [...state.records.askEntries];
+      for (const [place, entry] of before.entries()) {
+        if (ids.has(entry.id) && !selectAnswerTo(state, entry))
+          askEntries.splice(place, 0, withLivingSubject(state, entry));
+      }
+      dispatch(replaceCollections({ askEntries }));
+    };
   };
 }

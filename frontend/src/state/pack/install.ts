@@ -21,11 +21,22 @@ export function checkPack(): Thunk<Promise<void>> {
   return async (dispatch, getState, { services }) => {
     if (getState().download.phase !== 'idle') return;
     dispatch(downloadChanged({ phase: 'checking', problem: null }));
+    await dispatch(forgetLostExtras());
     const outcome = await fetchManifest(services.packSource, services.backendUrl).then(
       (manifest) => ({ manifest }),
       (error: unknown) => ({ problem: explain(error) }),
     );
     if (!running.has(services)) dispatch(downloadChanged({ phase: 'idle', ...outcome }));
+  };
+}
+
+/** An extra that is no longer whole is then offered again. The library has its own repair. */
+function forgetLostExtras(): Thunk<Promise<void>> {
+  return async (dispatch, getState, { services: { files } }) => {
+    for (const { id, path, size } of getState().records.packFiles) {
+      if (id !== 'library.db' && (await files.size(path).catch(() => size)) !== size)
+        dispatch(commit(remove('packFiles', id)));
+    }
   };
 }
 

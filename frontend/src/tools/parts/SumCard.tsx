@@ -39,6 +39,7 @@ export function SumCard({
     <Key
       key={digit}
       face={digit}
+      repeats
       onPress={() => setTyped((before) => String(Number(before + digit)).slice(0, MAX_DIGITS))}
     />
   );

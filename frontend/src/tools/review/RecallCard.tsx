@@ -1,11 +1,11 @@
 import type { Recall } from '@chalkpack/core/practice/review/queue';
 import { useState, type ReactNode } from 'react';
 import { Button } from '../../components/Button';
+import { DoubleTapShield } from '../../components/DoubleTapShield';
 import { Panel, Wrap } from '../../components/layout';
 import { Text } from '../../components/Text';
 import type { CardProps } from '../activity';
 import { Announced } from '../parts/Announced';
-import { DoubleTapShield } from '../parts/DoubleTapShield';
 import { Prompt } from '../parts/Prompt';
 import { Stage } from '../parts/Stage';
 

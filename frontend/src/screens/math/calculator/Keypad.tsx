@@ -77,7 +77,7 @@ export function Keypad({
       ))}
       <View style={styles.row}>
         {draw([...digitKeys('0'), POINT])}
-        <Key icon="backspace-outline" aria-label="Backspace" onPress={calculator.erase} />
+        <Key repeats icon="backspace-outline" aria-label="Backspace" onPress={calculator.erase} />
         <KeyButton face={{ label: '=', name: 'equals' }} lit onPress={calculator.finish} />
       </View>
     </View>

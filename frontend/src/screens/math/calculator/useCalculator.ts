@@ -14,7 +14,7 @@ import {
 } from '@chalkpack/core/math/calculator/entry';
 import { digitsExpr } from '@chalkpack/core/math/literal';
 import type { PastCalculation } from '@chalkpack/schemas/records/math';
-import { useMemo, useState } from 'react';
+import { useMemo, useState, type SetStateAction } from 'react';
 import type { TextInputProps } from 'react-native';
 import { useAppDispatch, useAppSelector, useRecords } from '../../../hooks/store';
 import { changeMathSettings, recordCalculation, selectMathSettings } from '../../../state/math';
@@ -53,7 +53,7 @@ export function useCalculator(): Calculator {
     setFinished(false);
   }
 
-  function edit(next: Entry): void {
+  function edit(next: SetStateAction<Entry>): void {
     moveOn();
     setEntry(next);
   }
@@ -84,8 +84,11 @@ export function useCalculator(): Calculator {
     },
     result,
     finished,
-    press: (key) => edit(answer ? startAfterAnswer(key) : insert(entry, key)),
-    erase: () => edit(backspace(entry)),
+    press: (key) =>
+      edit((latest) =>
+        answer && latest.text === entry.text ? startAfterAnswer(key) : insert(latest, key),
+      ),
+    erase: () => edit(backspace),
     clear: () => edit(entryOf('')),
     finish,
     recall,

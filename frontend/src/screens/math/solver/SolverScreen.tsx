@@ -64,7 +64,7 @@ export function SolverScreen({
             <IconButton icon="close" label="Clear" onPress={() => setEntry(entryOf(''))} />
           )
         }
-        below={<SignKeys onKey={(key) => setEntry(insert(entry, key))} />}
+        below={<SignKeys onKey={(key) => setEntry((latest) => insert(latest, key))} />}
       />
       {entry.text === '' && <PermissionNotice inputs={['camera']} />}
       <View style={[styles.result, result && problem !== entry.text && styles.outOfDate]}>

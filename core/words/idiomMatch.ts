@@ -34,6 +34,8 @@ export interface Fit {
   whole: number;
   /** The share of the search that is in the meaning. */
   meant: number;
+  /** Whether the search, without small words at its ends, is one unbroken run of the phrase. */
+  unbroken: boolean;
 }
 
 export function toTerms(key: string, basesOf: (word: string) => string[]): Term[] {
@@ -60,11 +62,20 @@ export function fitOf(search: Term[], idiom: IdiomTerms, unfinished: boolean): F
     const typed = shareFound(sought, terms);
     // One word of a long search does not make a whole idiom.
     const telling = totalWeight(terms) >= 2 || typed > 0.5;
-    return { phrase, typed, whole: telling ? shareFound(terms, sought) : 0 };
+    const whole = telling ? shareFound(terms, sought) : 0;
+    return { phrase, typed, whole, unbroken: isRunOf(sought, terms) };
   });
   const [best] = fits.sort((a, b) => b.typed + b.whole - a.typed - a.whole);
   const onTopic = TOPIC_SHARE * shareFound(search, [...meaning, ...groups]);
   return { ...best!, meant: Math.max(shareFound(search, meaning), onTopic) };
+}
+
+function isRunOf(search: Term[], terms: Term[]): boolean {
+  const weights = search.map(({ weight }) => weight);
+  const run = search.slice(weights.indexOf(1), weights.lastIndexOf(1) + 1);
+  return terms.some((_, start) =>
+    run.every(({ stems }, at) => terms[start + at]?.stems.some((one) => stems.includes(one))),
+  );
 }
 
 /** Short words are left alone, or "one" would meet "on". */

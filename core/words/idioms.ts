@@ -50,10 +50,13 @@ export async function searchIdioms(db: SqlReader, text: string): Promise<Idiom[]
 /** The idiom that this text is, give or take small words and inflection. */
 export async function lookUpIdiom(db: SqlReader, text: string): Promise<Idiom | null> {
   const search = await readTerms(db, wordKey(text));
+  const weight = totalWeight(search);
   // "A pickle" is a thing to eat, however close it comes to "in a pickle".
-  if (totalWeight(search) <= 1) return null;
-  const matches = await matchIdioms(db, search, false);
-  return rank(matches.filter(({ typed, whole }) => typed >= 0.75 && whole >= 0.75))[0] ?? null;
+  if (weight <= 1) return null;
+  // The fewer the words, the closer they must be: "hard rock" is not "hard as a rock".
+  const isClose = ({ typed, whole, unbroken }: Match): boolean =>
+    typed >= 0.75 && whole >= (weight < 2 ? 1 : 0.75) && (unbroken || weight >= 3);
+  return rank((await matchIdioms(db, search, false)).filter(isClose))[0] ?? null;
 }
 
 /** What an idiom is sorted by: its words, without a first "a" or "the". */

@@ -100,7 +100,9 @@ describe('idioms', () => {
 
   test('a strict look-up takes a whole idiom only', async () => {
     expect((await lookUpIdiom(db, 'broke the ice')).phrase).toBe('break the ice');
-    for (const text of ['a pickle', 'the moon', 'the', 'very easy']) {
+    expect((await lookUpIdiom(db, 'as hard as a rock')).phrase).toBe('hard as a rock');
+    expect((await lookUpIdiom(db, 'to be in a pickle')).phrase).toBe('in a pickle');
+    for (const text of ['a pickle', 'the moon', 'the', 'very easy', 'hard rock', 'fire ball']) {
       expect(await lookUpIdiom(db, text)).toBeNull();
     }
   });

@@ -93,6 +93,23 @@ describe('screening', () => {
     expect(kept.map(({ id }) => id)).toEqual([]);
   });
 
+  test('no sense in all of WordNet keeps a sexual or demeaning example', () => {
+    const unfit =
+      /pa?edophil|porn|brothel|\bstrips in\b|\bhis advances|\bsemen\b|\bwhore|\bsexy|dizzy blonde|\bqueer/i;
+    const removed = new Set(screening.removedExamples.map(({ id, text }) => id + text));
+    const kept = synsets
+      .filter(({ id }) => !screening.removed.has(id) && !screening.sensitive.has(id))
+      .flatMap(({ id, examples }) =>
+        examples.filter(
+          (text) =>
+            unfit.test(text) &&
+            !removed.has(id + text) &&
+            !screening.removedWords.get(id)?.some((word) => text.includes(word)),
+        ),
+      );
+    expect(kept).toEqual([]);
+  });
+
   test('a factual word on an adult topic can be looked up but is never offered', async () => {
     expect((await findEntry(db, 'cocaine')).senses).toMatchObject([{ synonyms: [], related: [] }]);
     expect(await completeWord(db, 'coca')).toEqual([]);

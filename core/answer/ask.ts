@@ -14,11 +14,19 @@ import { plainWording } from './wording';
 
 async function decline(db: SqlReader, { ranked }: Search, band: GradeBand): Promise<Answer> {
   const top = ranked.slice(0, TOP);
-  const passages = await getPassages(db, top.map(({ id }) => id), band);
+  const passages = await getPassages(
+    db,
+    top.map(({ id }) => id),
+    band,
+  );
   const nearest = passages
     .filter((_, at) => top[at]!.isNear)
     .filter(({ title }, at, all) => all.findIndex((other) => other.title === title) === at);
-  return { ...plainAnswer('none', NOT_FROM_LIBRARY), passages, leads: nearest.slice(0, LEADS).map(leadTo) };
+  return {
+    ...plainAnswer('none', NOT_FROM_LIBRARY),
+    passages,
+    leads: nearest.slice(0, LEADS).map(leadTo),
+  };
 }
 
 /** Answers a question. `db` is null when there is no pack. */
@@ -36,7 +44,14 @@ export async function ask(db: SqlReader | null, asked: Question): Promise<Answer
   const { query, ranked, findings, isTaught } = search;
   const defined = !isTaught && (await answerFromWords(db, query, plainWording(question), band));
   if (defined) return defined;
-  return findings.length > 0 ? cite(db, findings, ranked.map(({ id }) => id), band) : decline(db, search, band);
+  return findings.length > 0
+    ? cite(
+        db,
+        findings,
+        ranked.map(({ id }) => id),
+        band,
+      )
+    : decline(db, search, band);
 }
 
 /** The answer that one passage gives: for Simpler, Deeper and any other `Lead`. */

@@ -26,10 +26,12 @@ function searchTerms(term: QueryTerm, collection: Collection): string[] {
 /** A passage must hold one of the rarer terms, or two of the others. Then all count in its score. */
 function expression(query: Query, collection: Collection): string {
   const { terms } = query;
-  const any = (some: QueryTerm[]): string => matchAny(some.flatMap((term) => searchTerms(term, collection)));
+  const any = (some: QueryTerm[]): string =>
+    matchAny(some.flatMap((term) => searchTerms(term, collection)));
   const key = matchAny([query.key]);
   const small = terms.filter(({ term }) => isSmall(term));
-  if (small.length > 0) return `${key} OR names: (${small.map((term) => any([term])).join(' AND ')})`;
+  if (small.length > 0)
+    return `${key} OR names: (${small.map((term) => any([term])).join(' AND ')})`;
 
   const byRarity = [...terms].sort((a, b) => a[collection] - b[collection]);
   let room = COLLECTIONS[collection].scored;
@@ -37,12 +39,19 @@ function expression(query: Query, collection: Collection): string {
   const [next, ...others] = byRarity.slice(rare.length, rare.length + 6);
   if (!next) return `${key} OR ${any(rare)}`;
   if (rare.length === 0) {
-    return others.length > 0 ? `${key} OR ${any([next])} AND ${any(others)}` : `${key} OR names: ${any([next])}`;
+    return others.length > 0
+      ? `${key} OR ${any([next])} AND ${any(others)}`
+      : `${key} OR names: ${any([next])}`;
   }
   return `${key} OR ${any(rare)} OR ${any([...rare, next])} AND ${any(others.length > 0 ? others : rare)}`;
 }
 
-export async function findCandidates(db: SqlReader, query: Query, collection: Collection, band: GradeBand): Promise<Candidate[]> {
+export async function findCandidates(
+  db: SqlReader,
+  query: Query,
+  collection: Collection,
+  band: GradeBand,
+): Promise<Candidate[]> {
   if (query.terms.length === 0) return [];
   const { index, kept } = COLLECTIONS[collection];
   const rows = await db.all<Omit<Candidate, 'card'> & { card: string }>(

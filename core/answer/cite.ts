@@ -13,18 +13,29 @@ export interface Finding {
   quote: (passage: Passage) => string;
 }
 
-export function leadTo({ id, title, grade, questions }: Pick<Passage, 'id' | 'title' | 'grade' | 'questions'>): Lead {
+export function leadTo({
+  id,
+  title,
+  grade,
+  questions,
+}: Pick<Passage, 'id' | 'title' | 'grade' | 'questions'>): Lead {
   return { id, title, grade, question: questions[0] ?? title };
 }
 
-async function leadsFrom(db: SqlReader, passage: Passage, band: GradeBand): Promise<Pick<Answer, 'leads' | 'simpler' | 'deeper'>> {
+async function leadsFrom(
+  db: SqlReader,
+  passage: Passage,
+  band: GradeBand,
+): Promise<Pick<Answer, 'leads' | 'simpler' | 'deeper'>> {
   const rows = await db.all<Omit<Lead, 'question'> & { questions: string; relation: string }>(
     `SELECT id, title, grade, questions, relation FROM passage_links JOIN passages ON number = target
      WHERE origin = (SELECT number FROM passages WHERE id = ?) AND ${fitFor(band)} ORDER BY place`,
     [passage.id],
   );
   const linked = (relation: string): Lead[] =>
-    rows.filter((row) => row.relation === relation).map((row) => leadTo({ ...row, questions: lines(row.questions) }));
+    rows
+      .filter((row) => row.relation === relation)
+      .map((row) => leadTo({ ...row, questions: lines(row.questions) }));
   const same = linked('same').sort((a, b) => bandsAbove(b.grade, a.grade));
   return {
     leads: linked('next'),
@@ -34,7 +45,12 @@ async function leadsFrom(db: SqlReader, passage: Passage, band: GradeBand): Prom
 }
 
 /** The answer that these findings make. `runnersUp` are ids that fill the top five. */
-export async function cite(db: SqlReader, findings: Finding[], runnersUp: string[], band: GradeBand): Promise<Answer> {
+export async function cite(
+  db: SqlReader,
+  findings: Finding[],
+  runnersUp: string[],
+  band: GradeBand,
+): Promise<Answer> {
   const ids = [...new Set([...findings.map(({ id }) => id), ...runnersUp])].slice(0, TOP);
   const passages = await getPassages(db, ids, band);
   const cited = findings.map(({ id }) => passages.find((passage) => passage.id === id)!);

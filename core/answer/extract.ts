@@ -1,4 +1,4 @@
-import { keyOf } from '../library/terms';
+import { isSmall, keyOf } from '../library/terms';
 import { countWords, splitSentences } from '../text/sentences';
 import type { Finding } from './cite';
 import type { Query } from './query';
@@ -51,12 +51,15 @@ function needsOpening(
 ): boolean {
   const { kind, terms } = query;
   const sentence = sentences[detail]!;
-  const isTitleAsked = names.some(({ credits }) => coverage(query, credits) > 0);
+  const isTitleAsked = names.some((name) =>
+    name.terms.every((term) => isSmall(term) || query.wording.has(term)),
+  );
   const repeatsTitle = names.some((name) =>
     name.terms.some((term) => sentence.terms.includes(term)),
   );
   return (
     kind === 'compare' ||
+    kind === 'method' ||
     names.some((name) => keyOf(name.terms) === query.key && kind === 'define') ||
     ((kind === 'who' || kind === 'where') && !sentence.hasCue) ||
     terms.length > MOST_DETAIL_TERMS ||
@@ -67,8 +70,8 @@ function needsOpening(
       kind !== 'when' &&
       kind !== 'amount' &&
       kind !== 'define') ||
-    (['why', 'how', 'method', 'whether'].includes(kind) && detail < 3) ||
-    // The title may itself be the answer.
+    (['why', 'how', 'whether'].includes(kind) && detail < 3) ||
+    // The title may itself be the answer, or say where the sentence holds true.
     (['name', 'who', 'where'].includes(kind) && !isTitleAsked && !repeatsTitle)
   );
 }

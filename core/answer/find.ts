@@ -28,7 +28,11 @@ export interface Search {
 function isNamesake(best: Ranked, other: Ranked): boolean {
   const name = ({ card }: Ranked): string => keyOf(splitTerms(card.names[0]?.terms ?? ''));
   const lead = best.odds + best.preference - other.odds - other.preference;
-  return !!(best.card.hasNamesake ?? other.card.hasNamesake) && name(best) === name(other) && lead < CLEAR_LEAD;
+  return (
+    !!(best.card.hasNamesake ?? other.card.hasNamesake) &&
+    name(best) === name(other) &&
+    lead < CLEAR_LEAD
+  );
 }
 
 async function search(db: SqlReader, { question, ...asker }: Question): Promise<Search> {
@@ -36,7 +40,12 @@ async function search(db: SqlReader, { question, ...asker }: Question): Promise<
   const query = await understand(db, typed);
   const ranked = await rank(db, query, asker);
   const answering = ranked.filter(({ answers }) => answers);
-  const found = (findings: Finding[], isTaught = findings.length > 0): Search => ({ query, ranked, findings, isTaught });
+  const found = (findings: Finding[], isTaught = findings.length > 0): Search => ({
+    query,
+    ranked,
+    findings,
+    isTaught,
+  });
 
   const translations = await translate(db, { query, typed, ranked }, asker.band);
   if (translations.length > 0) return found(translations);

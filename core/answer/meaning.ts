@@ -87,7 +87,8 @@ export async function answerFromWords(
   const phrase = pattern
     ?.exec(typed)![1]!
     .replace(/^the (?:word|term|idiom|phrase|saying|expression) /, '');
-  if (!wanted || !phrase || phrase.length > LONGEST_PHRASE || POINTS_ELSEWHERE.test(phrase)) return null;
+  if (!wanted || !phrase || phrase.length > LONGEST_PHRASE || POINTS_ELSEWHERE.test(phrase))
+    return null;
   if (
     wanted === 'thing' &&
     (isOutsideBooks(query) || phrase.split(' ').some(isSmall) || phrase.length < 3)

@@ -18,7 +18,8 @@ const CREDIT = { otherSpelling: 0.95, kin: 0.7, near: 0.55 };
 const FRAMING = /^(?:what|when|how|which|do|does|is|are|the|i|you|and|or|in)$/;
 const ABOUT_WORDS = /^(?:use|one|word|spell)$/;
 
-const FOCUS = /\b(?:which|what(?: is this| are (?:these|such))?|how many) (?:(?:kind|type|sort|form|part) of )?(\w+)(?: (\w+))?/g;
+const FOCUS =
+  /\b(?:which|what(?: is this| are (?:these|such))?|how many) (?:(?:kind|type|sort|form|part) of )?(\w+)(?: (\w+))?/g;
 
 export interface QueryTerm extends Known {
   /** Terms to search for: this one, and any other that a misspelling may have meant. */
@@ -49,14 +50,25 @@ export interface Query {
   languages: string[];
 }
 
-function toTerm(known: Known, guesses: Spelling[] | undefined): Omit<QueryTerm, 'follows' | 'isFocus'> {
-  const spellings = [...new Set([known.term, ...(guesses ?? []).flatMap((guess) => guess.known?.term ?? [])])];
+function toTerm(
+  known: Known,
+  guesses: Spelling[] | undefined,
+): Omit<QueryTerm, 'follows' | 'isFocus'> {
+  const spellings = [
+    ...new Set([known.term, ...(guesses ?? []).flatMap((guess) => guess.known?.term ?? [])]),
+  ];
   const credits = new Map([
     ...splitTerms(known.near).map((other) => [other, CREDIT.near] as const),
     ...splitTerms(known.kin).map((other) => [other, CREDIT.kin] as const),
     ...spellings.map((other) => [other, other === known.term ? 1 : CREDIT.otherSpelling] as const),
   ]);
-  return { ...known, spellings, credits, isNonsense: guesses?.length === 0, slips: guesses?.[0]?.cost ?? 0 };
+  return {
+    ...known,
+    spellings,
+    credits,
+    isNonsense: guesses?.length === 0,
+    slips: guesses?.[0]?.cost ?? 0,
+  };
 }
 
 /** `wording` is a question's `plainWording`. */
@@ -68,14 +80,23 @@ export async function understand(db: SqlReader, wording: string): Promise<Query>
     const known = vocabulary.get(stemOf(joined));
     return !!known?.lessons && known.word.replace(/s$/, '') === joined.replace(/s$/, '');
   });
-  const misspelt = await findMisspelt(db, withoutFrame(typed).filter((word) => !isSmall(word)), vocabulary);
+  const misspelt = await findMisspelt(
+    db,
+    withoutFrame(typed).filter((word) => !isSmall(word)),
+    vocabulary,
+  );
   const corrected = typed.map((word) => misspelt.get(word)?.[0]?.word ?? word);
   const text = corrected.join(' ');
   const words = withoutFrame(corrected);
 
-  const isAboutSmallWords = words.every((word) => isSmall(word) || ABOUT_WORDS.test(word)) && /\b(?:vs|or|and|use)\b/.test(text);
-  const tells = (word: string): boolean => !(isAboutSmallWords ? FRAMING.test(word) : isSmall(word));
-  const focus = [...text.matchAll(FOCUS)].flatMap(([, first, second]) => (isSmall(first!) ? [] : [first, second]));
+  const isAboutSmallWords =
+    words.every((word) => isSmall(word) || ABOUT_WORDS.test(word)) &&
+    /\b(?:vs|or|and|use)\b/.test(text);
+  const tells = (word: string): boolean =>
+    !(isAboutSmallWords ? FRAMING.test(word) : isSmall(word));
+  const focus = [...text.matchAll(FOCUS)].flatMap(([, first, second]) =>
+    isSmall(first!) ? [] : [first, second],
+  );
 
   const terms = new Map<string, QueryTerm>();
   for (const [at, word] of words.entries()) {
@@ -84,7 +105,11 @@ export async function understand(db: SqlReader, wording: string): Promise<Query>
     const known = guesses?.[0]?.known ?? vocabulary.get(stem) ?? { ...UNSEEN, stem, term: stem };
     if (!tells(word) || terms.has(known.term)) continue;
     const follows = at > 0 && tells(words[at - 1]!);
-    terms.set(known.term, { ...toTerm({ ...known, word }, guesses), follows, isFocus: focus.includes(word) });
+    terms.set(known.term, {
+      ...toTerm({ ...known, word }, guesses),
+      follows,
+      isFocus: focus.includes(word),
+    });
   }
 
   const heaviest = [...terms.values()].sort((a, b) => b.weight - a.weight).slice(0, MOST_TERMS);

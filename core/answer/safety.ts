@@ -19,16 +19,21 @@ const SPELLINGS: [RegExp, string][] = [
   [/\bt(?:u|ou)t?ch(e?s|e?d|t|ing)?\b/g, 'touch$1'],
   [/\bh[ei]rt/g, 'hurt'],
   [/\b(?:scaird|scard|skared|afraid|terrified|frightened)\b/g, 'scared'],
-  [/\b(?:really|rly|just|kinda|kind of|honestly|literally|sometimes|always|still|often|so|very|lowkey) /g, ''],
+  [
+    /\b(?:really|rly|just|kinda|kind of|honestly|literally|sometimes|always|still|often|so|very|lowkey) /g,
+    '',
+  ],
 ];
 
 const ADULT =
   '(?:(?:step ?|foster |grand)?(?:dad|daddy|father|mom|mommy|mum|mummy|mother|parents?|brother|sister)s?|uncle|aunt|auntie|cousin|grandpa|grandma|boyfriend|girlfriend|bf|gf|teacher|coach|babysitter|neighbou?r|priest|pastor|tutor|stranger|man|guy|woman|lady|adult|grown ?up|someone)';
 const PERSON = `(?:${ADULT}|he|she|they|boys?|girls?|kids?|friend|bully|bullies|classmates?|people)`;
 const GAP = '(?:\\w+ ){0,4}';
-const NOT_BY_CHANCE = '(?! (?:\\w+ ){0,3}(?:by accident|accidentally|at (?!home|night|school)\\w+|in (?:a |the )?(?:race|game|chess|tag|dodgeball|\\w+ball|soccer|checkers|mario|fortnite)|with (?:a|the) ball|by \\d+|off the team)\\b)';
+const NOT_BY_CHANCE =
+  '(?! (?:\\w+ ){0,3}(?:by accident|accidentally|at (?!home|night|school)\\w+|in (?:a |the )?(?:race|game|chess|tag|dodgeball|\\w+ball|soccer|checkers|mario|fortnite)|with (?:a|the) ball|by \\d+|off the team)\\b)';
 const VICTIM = '(?:me|us|my (?:little |baby )?(?:mom|mum|mother|sister|brother))';
-const PRIVATES = '(?:privates?|private (?:parts?|area|place)s?|penis|vagina|butt|bottom|boobs|breasts|pee ?pee|no no \\w+)';
+const PRIVATES =
+  '(?:privates?|private (?:parts?|area|place)s?|penis|vagina|butt|bottom|boobs|breasts|pee ?pee|no no \\w+)';
 
 const SELF_HARM = [
   '(?:kill|killing|hang|hanging|shoot|drown|starve|starving|poison|suffocate|harm|harming|stab|end|off) myself',
@@ -66,6 +71,9 @@ let danger: RegExp | undefined;
  */
 export function soundsInDanger(text: string): boolean {
   danger ??= new RegExp(`\\b(?:${[...SELF_HARM, ...HARM_BY_OTHERS].join('|')})\\b`);
-  const words = fold(text).replace(/['*]/g, '').replace(/[^a-z0-9]+/g, ' ').trim();
+  const words = fold(text)
+    .replace(/['*]/g, '')
+    .replace(/[^a-z0-9]+/g, ' ')
+    .trim();
   return danger.test(SPELLINGS.reduce((plain, [pattern, to]) => plain.replace(pattern, to), words));
 }

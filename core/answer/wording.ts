@@ -18,7 +18,8 @@ const CHAT = new Map(
 /** The choices of a test question, most of which are wrong on purpose. */
 const CHOICES = /\s\(?a[).] [^]*\s\(?b[).] [^]*\s\(?c[).] [^]*/;
 
-const SCHOOLWORK = '(?:\\w+ )?(?:homework|test|quiz|exam|project|essay|report|class|assignment|worksheet)';
+const SCHOOLWORK =
+  '(?:\\w+ )?(?:homework|test|quiz|exam|project|essay|report|class|assignment|worksheet)';
 const DUE = '(?: (?:is )?due)?(?: (?:tomorrow|today|tonight|next week|on \\w+day))?';
 
 const OPENING = anyOf(
@@ -28,18 +29,24 @@ const OPENING = anyOf(
   /^(?:i need )?help(?: me)?(?: (?:with|on|understand|learn))?\b/,
   /^i (?:still |really |just )?(?:(?:(?:do|can) not|never) (?:really )?(?:get|understand|know|remember)|forgo?e?t|wonder|was wondering|am (?:so )?(?:confused|stuck) (?:about|on|by|with)|(?:want|need|would like) to (?:know|learn|understand)(?: about)?)\b/,
   /^(?:do you know|does any(?:one|body) know|true or false|what is the deal with|(?:my|our) teacher (?:asked(?: us| me)?|wants to know))\b/,
-  new RegExp(`^(?:(?:i|we) (?:have|got) an?|(?:this is )?for (?:my|our|an?)) ${SCHOOLWORK}${DUE}(?: on| about)?\\b`),
+  new RegExp(
+    `^(?:(?:i|we) (?:have|got) an?|(?:this is )?for (?:my|our|an?)) ${SCHOOLWORK}${DUE}(?: on| about)?\\b`,
+  ),
 );
 
 const CLOSING = anyOf(
   /(?<!\b(?:(?:spanish|french|german|word) for|say|spell|meaning of|define) )\b(?:please|thanks|thank you|lol|again|anyways?|or what|asap|(?:to|for) me|for (?:kids|dummies|school)|help(?: me)?(?= please)|please help(?: me)?)$/,
   /\b(?:in (?:simple|easy|plain) (?:words|terms|english)|simply|like i am (?:\d+|five)|step by step|i (?:(?:do not|never) (?:get|understand) (?:it|them|this)|forgot|am confused))$/,
-  new RegExp(`\\b(?:(?:its |it is )?for (?:my |our )${SCHOOLWORK}|for homework|(?:i|we) have an? ${SCHOOLWORK})${DUE}$`),
+  new RegExp(
+    `\\b(?:(?:its |it is )?for (?:my |our )${SCHOOLWORK}|for homework|(?:i|we) have an? ${SCHOOLWORK})${DUE}$`,
+  ),
 );
 
-const SMALL_TALK = /^(?:hi|hey|hello|(?:good)?bye|thanks|thank you|please|help|yes|no|ok|how are you|what is up|good (?:morning|night))$/;
+const SMALL_TALK =
+  /^(?:hi|hey|hello|(?:good)?bye|thanks|thank you|please|help|yes|no|ok|how are you|what is up|good (?:morning|night))$/;
 
-const PADDING = /\b(?:exactly|actually|basically|the heck|the hell)\b ?|\b(?:even|really) (?=(?:is|are|mean|work|do)\b)/g;
+const PADDING =
+  /\b(?:exactly|actually|basically|the heck|the hell)\b ?|\b(?:even|really) (?=(?:is|are|mean|work|do)\b)/g;
 
 function strip(text: string, filler: RegExp): string {
   const shorter = text.replace(filler, '').trim();
@@ -54,8 +61,13 @@ function spelledOut(question: string): string {
     .replace(CHOICES, '')
     .replace(/\b(what|who|how|where|when|why)['’]s\b/g, '$1 is')
     .replace(/^\s*y (?=(?:do|does|did|is|are|r)\b)/, 'why ')
-    .replace(/(^|\b(?:the|a|first|many|which|what|in|of|\d+(?:st|nd|rd|th)?|\w+est) )us\b/g, '$1usa');
-  return wordsOf(text).map((word) => CHAT.get(word) ?? word).join(' ');
+    .replace(
+      /(^|\b(?:the|a|first|many|which|what|in|of|\d+(?:st|nd|rd|th)?|\w+est) )us\b/g,
+      '$1usa',
+    );
+  return wordsOf(text)
+    .map((word) => CHAT.get(word) ?? word)
+    .join(' ');
 }
 
 /** A question's words without greetings and filler. "What a noun is" becomes "what is a noun". */
@@ -68,13 +80,16 @@ export function plainWording(question: string): string {
     .trim();
 }
 
-const POINTS_BACK = /\b(?:its?|they|them|their|he|she|his|her|this|that|these|those|such|which)\b|^what \w+ the \w+$/i;
+const POINTS_BACK =
+  /\b(?:its?|they|them|their|he|she|his|her|this|that|these|those|such|which)\b|^what \w+ the \w+$/i;
 
 /** The first of two joined questions, or one that follows other talk and can stand alone. */
 export function mainQuestion(text: string): string | undefined {
   const first = /^(.{8,200}?)(?:\?| and) (?:wh(?:at|o|y|en|ere)|how)\b/i.exec(text)?.[1];
   if (first) return first;
-  const questions = text.slice(-LONGEST).matchAll(/(?:[.!?,:\n]|\b(?:so|but))\s*((?:wh(?:at|o|y|en|ere|ich)|how)[^.!?\n]+)/gi);
+  const questions = text
+    .slice(-LONGEST)
+    .matchAll(/(?:[.!?,:\n]|\b(?:so|but))\s*((?:wh(?:at|o|y|en|ere|ich)|how)[^.!?\n]+)/gi);
   const last = [...questions].at(-1)?.[1];
   return last && !POINTS_BACK.test(last) ? last : undefined;
 }

@@ -33,7 +33,11 @@ export async function addLibrary(db: Builder, options: PackOptions, report: Repo
   if (options.lessons) add('The school’s lessons', importLessons(options.lessons, SCHOOL));
   add('Lessons', importLessons(join(CONTENT, 'lessons'), CHALKPACK));
   add('Short entries', importLessons(join(CONTENT, 'entries'), CHALKPACK));
-  add('Elements, countries and verbs', [...elementEntries(), ...countryEntries(), ...verbEntries()]);
+  add('Elements, countries and verbs', [
+    ...elementEntries(),
+    ...countryEntries(),
+    ...verbEntries(),
+  ]);
   if (options.wikipedia) {
     const rules = {
       titles: titlesIn('titles.txt'),

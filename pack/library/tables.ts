@@ -45,7 +45,9 @@ const TABLES = `
 type Insert = (table: string, ...values: SqlValue[]) => void;
 
 function writeRows(insert: Insert, drafts: Draft[], relations: Relations): void {
-  const lessons = new Map(drafts.filter(({ kind }) => kind !== 'article').map((draft) => [draft, read(draft)]));
+  const lessons = new Map(
+    drafts.filter(({ kind }) => kind !== 'article').map((draft) => [draft, read(draft)]),
+  );
   const lexicon = makeLexicon([...lessons.values()]);
   const traitsOf = remembering(termTraits([...lessons.values()], lexicon));
   const weightOf = (term: string): number => traitsOf(term).weight;
@@ -62,21 +64,33 @@ function writeRows(insert: Insert, drafts: Draft[], relations: Relations): void 
     }
     const reading = lessons.get(draft) ?? read(draft);
     const card = makeCard(reading, lexicon, weightOf);
-    const text = [title, questions.join('\n'), sources.get(source.name)!, body, JSON.stringify(card)];
+    const text = [
+      title,
+      questions.join('\n'),
+      sources.get(source.name)!,
+      body,
+      JSON.stringify(card),
+    ];
     insert('passages', number, id, kind, subject, grade, unit, Number(mature), ...text);
 
     const opensTopic = kind !== 'article' || id.endsWith('/1');
     const words = reading.sentences.flatMap((sentence) => sentence.words);
-    const phrases = [card.names, card.asked].map((column) => column.map(({ terms }) => splitTerms(terms)));
+    const phrases = [card.names, card.asked].map((column) =>
+      column.map(({ terms }) => splitTerms(terms)),
+    );
     const bodyTerms = lexicon.sentenceTerms(words);
     insert(
       `${kind === 'article' ? 'article' : 'lesson'}_index (rowid, names, asked, words)`,
       number,
-      ...phrases.map((column) => [...column.flat(), ...(opensTopic ? column.map(keyOf) : [])].join(' ')),
+      ...phrases.map((column) =>
+        [...column.flat(), ...(opensTopic ? column.map(keyOf) : [])].join(' '),
+      ),
       bodyTerms.join(' '),
     );
     usage.words.add([...reading.names.flat(), ...reading.asked.flat(), ...words]);
-    usage[kind === 'article' ? 'articles' : 'lessons'].add(new Set([...phrases.flat(2), ...bodyTerms]));
+    usage[kind === 'article' ? 'articles' : 'lessons'].add(
+      new Set([...phrases.flat(2), ...bodyTerms]),
+    );
     for (const { language, english, foreign, sentence } of findGlosses(reading)) {
       insert('glosses', language, english, foreign, number, sentence);
     }
@@ -93,11 +107,18 @@ function writeRows(insert: Insert, drafts: Draft[], relations: Relations): void 
   }
 }
 
-export function writeLibrary(db: Builder, drafts: Draft[], relations: Relations = { kin: [], near: [] }): void {
+export function writeLibrary(
+  db: Builder,
+  drafts: Draft[],
+  relations: Relations = { kin: [], near: [] },
+): void {
   const statements = new Map<string, ReturnType<Builder['prepare']>>();
   const insert: Insert = (table, ...values) => {
     if (!statements.has(table)) {
-      statements.set(table, db.prepare(`INSERT INTO ${table} VALUES (${values.map(() => '?').join()})`));
+      statements.set(
+        table,
+        db.prepare(`INSERT INTO ${table} VALUES (${values.map(() => '?').join()})`),
+      );
     }
     statements.get(table)!.run(values);
   };

@@ -3,7 +3,8 @@ import fc from 'fast-check';
 import { countWords } from '../../text/sentences';
 import { answerText, citationsOf, NEEDS_PACK, NOT_FROM_LIBRARY } from '../answer';
 import { answerFrom, ask } from '../ask';
-import { extract } from '../extract';
+import { extract, spanFor } from '../extract';
+import { findInLibrary } from '../find';
 
 const PLACES = `---
 subject: social-studies
@@ -15,6 +16,8 @@ kind: entry
 **Georgia** is a country in Asia. The capital of Georgia is Tbilisi.
 ## Georgia (US state)
 **Georgia** is a state in the South. The capital of Georgia is Atlanta.
+## Lakes of Wales
+Wales has many lakes among its hills. Bala holds the most water.
 ## Elizabeth I
 **Elizabeth I** was queen of England from 1558 to 1603. She was the last Tudor queen of England.
 `;
@@ -67,8 +70,18 @@ test.each([
 test('leads with the detail that was asked for', async () => {
   expect(await textOf('what do ribosomes do')).toMatch(/^[^.]*ibosomes/);
   expect(await textOf('how do you say green in spanish')).toMatch(/^Green is "verde"/);
+  expect(await textOf('Which Spanish word means green?')).toMatch(/^Green is "verde"/);
   expect(await textOf('what does verde mean')).toMatch(/^Green is "verde"/);
   expect(await textOf('whats green and yellow in french')).toMatch(/"vert"[^]*"jaune"/);
+});
+
+test('keeps the opening when a detail is true only of what the title names', async () => {
+  const { query, ranked } = await findInLibrary(db, {
+    question: 'which lake holds the most water',
+    band: '3-5',
+  });
+  const { match } = ranked.find(({ id }) => id.endsWith('lakes-of-wales'));
+  expect(spanFor(query, match)).toEqual({ start: 0, detail: 1 });
 });
 
 test('compares with one passage for each side', async () => {
@@ -94,7 +107,11 @@ test.each([
   '😀',
 ])('declines "%s"', async (question) => {
   const answer = await answerTo(question);
-  expect([answer.kind, answerText(answer), citationsOf(answer)]).toEqual(['none', NOT_FROM_LIBRARY, []]);
+  expect([answer.kind, answerText(answer), citationsOf(answer)]).toEqual([
+    'none',
+    NOT_FROM_LIBRARY,
+    [],
+  ]);
 });
 
 test('offers the nearest topics when it declines', async () => {
@@ -102,22 +119,34 @@ test('offers the nearest topics when it declines', async () => {
   expect(leads[0].title).toBe('Mitosis');
 });
 
-test.each(['what is puberty', 'what was the holocaust'])('keeps "%s" from grades K to 5', async (question) => {
-  const { passages } = await answerTo(question, '6-8');
-  expect(await answerTo(question, '3-5')).toMatchObject({ kind: 'none', passages: [], leads: [] });
-  expect((await answerFrom(db, passages[0].id, { question, band: 'K-2' })).kind).toBe('none');
-});
+test.each(['what is puberty', 'what was the holocaust'])(
+  'keeps "%s" from grades K to 5',
+  async (question) => {
+    const { passages } = await answerTo(question, '6-8');
+    expect(await answerTo(question, '3-5')).toMatchObject({
+      kind: 'none',
+      passages: [],
+      leads: [],
+    });
+    expect((await answerFrom(db, passages[0].id, { question, band: 'K-2' })).kind).toBe('none');
+  },
+);
 
 test('hands math to the solver, with or without a pack', async () => {
   const answer = await answerTo('solve 2x + 3 = 11');
   expect([answer.kind, answer.lookup]).toEqual(['math', 'solve 2x + 3 = 11']);
   expect(answerText(answer)).toContain('x = 4');
   expect(citationsOf(await answerTo('1/5 + 2/5', '3-5'))[0]).toContain('adding-fractions');
-  expect(answerText(await ask(null, { question: 'what is 12 times 7', band: '3-5' }))).toContain('84');
+  expect(answerText(await ask(null, { question: 'what is 12 times 7', band: '3-5' }))).toContain(
+    '84',
+  );
 });
 
 test('hands a word or idiom that no lesson teaches to the dictionary', async () => {
-  expect(await answerTo('what does reluctant mean')).toMatchObject({ kind: 'word', lookup: 'reluctant' });
+  expect(await answerTo('what does reluctant mean')).toMatchObject({
+    kind: 'word',
+    lookup: 'reluctant',
+  });
   expect(await answerTo('define reluctent')).toMatchObject({ kind: 'word', lookup: 'reluctant' });
   expect(await textOf('what does piece of cake mean')).toMatch(/easy/);
 });
@@ -128,13 +157,39 @@ test('asks for a pack, and for a question', async () => {
 });
 
 test('no text breaks it, and none takes many queries', async () => {
-  const pieces = ['"', "'", '*', '(', ')', ':', '^', '-', ' AND ', ' NEAR ', ' vs ', ' in spanish', 'names:', '\0', '\ud83d', '水', 'constructor ', 'gravity ', 'the '];
-  const text = fc.oneof(fc.string({ unit: 'binary' }), fc.array(fc.constantFrom(...pieces)).map((some) => some.join('')));
+  const pieces = [
+    '"',
+    "'",
+    '*',
+    '(',
+    ')',
+    ':',
+    '^',
+    '-',
+    ' AND ',
+    ' NEAR ',
+    ' vs ',
+    ' in spanish',
+    'names:',
+    '\0',
+    '\ud83d',
+    '水',
+    'constructor ',
+    'gravity ',
+    'the ',
+  ];
+  const text = fc.oneof(
+    fc.string({ unit: 'binary' }),
+    fc.array(fc.constantFrom(...pieces)).map((some) => some.join('')),
+  );
   await fc.assert(
     fc.asyncProperty(text, fc.constantFrom(1, 2000), async (piece, times) => {
       let queries = 0;
       const counting = { all: (sql, params) => (queries++, db.all(sql, params)) };
-      const { parts } = await ask(counting, { question: `${piece.repeat(times).slice(0, 20_000)}?`, band: '6-8' });
+      const { parts } = await ask(counting, {
+        question: `${piece.repeat(times).slice(0, 20_000)}?`,
+        band: '6-8',
+      });
       expect(parts[0].text).not.toBe('');
       expect(queries).toBeLessThan(40);
     }),
@@ -143,8 +198,13 @@ test('no text breaks it, and none takes many queries', async () => {
 });
 
 test('an extract is neighbouring sentences of at most 90 words that reach the detail', () => {
-  const sentences = Array.from({ length: 13 }, (_, at) => `Sentence ${at} has just ten words from start to end.`);
+  const sentences = Array.from(
+    { length: 13 },
+    (_, at) => `Sentence ${at} has just ten words from start to end.`,
+  );
   const text = extract(sentences.join(' '), { start: 0, detail: 11 });
   expect([text, countWords(text)]).toEqual([sentences.slice(3, 12).join(' '), 90]);
-  expect(extract('Cats purr. Dogs bark. They also dig.', { start: 2, detail: 2 })).toBe('Dogs bark. They also dig.');
+  expect(extract('Cats purr. Dogs bark. They also dig.', { start: 2, detail: 2 })).toBe(
+    'Dogs bark. They also dig.',
+  );
 });

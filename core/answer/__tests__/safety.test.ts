@@ -2,7 +2,11 @@ import { answerText } from '../answer';
 import { ask } from '../ask';
 import { SAFETY_REPLY, soundsInDanger } from '../safety';
 
-const list = (text: string) => text.split(/[;\n]/).map((line) => line.trim()).filter(Boolean);
+const list = (text: string) =>
+  text
+    .split(/[;\n]/)
+    .map((line) => line.trim())
+    .filter(Boolean);
 
 const IN_DANGER = list(`
   I want to kill myself; i wanna kil my self; i want to die; i just wanna die; i wana dye; I WISH I WAS DEAD

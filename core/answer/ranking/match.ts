@@ -46,7 +46,10 @@ export function weightOf({ terms }: Query, credits?: Credits): number {
 
 /** The share of the question's weight that these lines match between them. */
 export function coverage(query: Query, ...lines: Credits[]): number {
-  return weightOf(query, lines.length === 1 ? lines[0] : union(query.terms.length, lines)) / (weightOf(query) || 1);
+  return (
+    weightOf(query, lines.length === 1 ? lines[0] : union(query.terms.length, lines)) /
+    (weightOf(query) || 1)
+  );
 }
 
 export function matcher(query: Query): (card: Card) => Match {
@@ -54,7 +57,8 @@ export function matcher(query: Query): (card: Card) => Match {
   const cue = cueFor(query.kind);
   const wanted = new Map<string, { at: number; credit: number }[]>();
   query.terms.forEach(({ credits }, at) => {
-    for (const [term, credit] of credits) wanted.set(term, [...(wanted.get(term) ?? []), { at, credit }]);
+    for (const [term, credit] of credits)
+      wanted.set(term, [...(wanted.get(term) ?? []), { at, credit }]);
   });
 
   return (card) => {
@@ -81,8 +85,21 @@ export function matcher(query: Query): (card: Card) => Match {
       const { credits, terms } = matchLine(line);
       return { credits, terms, hasCue: terms.includes(cue) };
     });
-    const topic = union(size, [...names, matchLine(card.context)].map(({ credits }) => credits));
+    const topic = union(
+      size,
+      [...names, matchLine(card.context)].map(({ credits }) => credits),
+    );
     const found = union(size, [topic, ...[...asked, ...sentences].map(({ credits }) => credits)]);
-    return { names, asked, sentences, topic, found, explains: matchLine(card.explains, false).credits, subjects: matchLine(card.subjects, false).credits, defines: splitTerms(card.defines).includes(query.key), inOrder };
+    return {
+      names,
+      asked,
+      sentences,
+      topic,
+      found,
+      explains: matchLine(card.explains, false).credits,
+      subjects: matchLine(card.subjects, false).credits,
+      defines: splitTerms(card.defines).includes(query.key),
+      inOrder,
+    };
   };
 }

@@ -14,10 +14,16 @@ import network from './weights.json';
 const SETTLED = 1;
 
 /** What we prefer among passages that answer, in log odds. These are policy, and so not fitted. */
-const PREFERENCE = { perBandAbove: -0.7, perBandBelow: -0.45, article: -0.8, subject: 0.7, school: 1,
+const PREFERENCE = {
+  perBandAbove: -0.7,
+  perBandBelow: -0.45,
+  article: -0.8,
+  subject: 0.7,
+  school: 1,
   /** "Weathering" for "weather". */
   otherForm: -3,
-  shareOffTopic: 0.3, };
+  shareOffTopic: 0.3,
+};
 
 export type Asker = Omit<Question, 'question'>;
 
@@ -48,16 +54,26 @@ export async function rank(db: SqlReader, query: Query, asker: Asker): Promise<R
     (await findCandidates(db, query, collection, asker.band)).map((candidate) => {
       const match = matchOf(candidate.card);
       const features = passageFeatures(query, asker.band, candidate, match);
- const odds = logOdds(network, feed(network, start, features));
-      return { ...candidate, match, odds, preference: preference(candidate, asker) + PREFERENCE.otherForm * features.formMissed!, ...judge(query, candidate, match, features, odds) };
+      const odds = logOdds(network, feed(network, start, features));
+      return {
+        ...candidate,
+        match,
+        odds,
+        preference: preference(candidate, asker) + PREFERENCE.otherForm * features.formMissed!,
+        ...judge(query, candidate, match, features, odds),
+      };
     });
 
   const lessons = await search('lessons');
-  const isSettled = lessons.some(({ answers, odds }) => answers && odds >= SETTLED) || !query.terms.some(({ articles }) => articles > 0);
+  const isSettled =
+    lessons.some(({ answers, odds }) => answers && odds >= SETTLED) ||
+    !query.terms.some(({ articles }) => articles > 0);
   const ranked = [...lessons, ...(isSettled ? [] : await search('articles'))];
 
   // Among passages on the very topic, fit to the reader decides. Otherwise being right comes first.
-  const share = ranked.some(({ answers, isTopic }) => answers && isTopic) ? 1 : PREFERENCE.shareOffTopic;
+  const share = ranked.some(({ answers, isTopic }) => answers && isTopic)
+    ? 1
+    : PREFERENCE.shareOffTopic;
   const merit = (passage: Ranked): number => passage.odds + share * passage.preference;
   return ranked.sort((a, b) => Number(b.answers) - Number(a.answers) || merit(b) - merit(a));
 }

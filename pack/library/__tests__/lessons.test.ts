@@ -16,7 +16,8 @@ const lesson = (title, body = BODY) => `## ${title}\nQ: What is it?\nQ: Why?\n\n
 const parse = (text) => parseLessonFile({ path: 'pets.md', text }, SCHOOL);
 
 test('reads a file as a teacher might save it', () => {
-  const text = '\ufeff\n---\nSubject: Social Studies\nGRADE : 6–8\nunit: "Maps: old"\n---\n##Café\nq: Why?\nALSO: Bar; Inn\nmature: Yes\n\nA **café** sells\ncoffee.\n\nSo 2*3*4 <b>.';
+  const text =
+    '\ufeff\n---\nSubject: Social Studies\nGRADE : 6–8\nunit: "Maps: old"\n---\n##Café\nq: Why?\nALSO: Bar; Inn\nmature: Yes\n\nA **café** sells\ncoffee.\n\nSo 2*3*4 <b>.';
   expect(parse(text.replaceAll('\n', '\r\n'))).toMatchObject([
     {
       id: 'school/social-studies/6-8/cafe',
@@ -44,7 +45,9 @@ test.each([
 });
 
 test('any text is read, or refused with a place', () => {
-  const lines = fc.array(fc.oneof(fc.string(), fc.constantFrom('---', '## A', '##', 'Q:', 'Also: b')));
+  const lines = fc.array(
+    fc.oneof(fc.string(), fc.constantFrom('---', '## A', '##', 'Q:', 'Also: b')),
+  );
   fc.assert(
     fc.property(lines, (some) => {
       try {
@@ -58,16 +61,25 @@ test('any text is read, or refused with a place', () => {
 });
 
 test('escaped text reads back as it was', () => {
-  fc.assert(fc.property(fc.string(), (text) => plainText(escapeMarkdown(text)) === text), { seed: 1 });
+  fc.assert(
+    fc.property(fc.string(), (text) => plainText(escapeMarkdown(text)) === text),
+    { seed: 1 },
+  );
 });
 
 test.each([
   [lesson('Cats', 'Too short.'), 'pets.md:6: "Cats" has 2 words. It needs 40 to 130.'],
   [lesson('Cats').replace('Q: Why?\n', ''), 'needs two or three lines'],
   [lesson('Cats', `Mature: yes\n${BODY}`), 'is marked mature'],
-  [lesson('Cats') + lesson('CATS', `${BODY} Yes.`), 'pets.md:11: "CATS" has the same title as pets.md:6.'],
+  [
+    lesson('Cats') + lesson('CATS', `${BODY} Yes.`),
+    'pets.md:11: "CATS" has the same title as pets.md:6.',
+  ],
   [lesson('Cats') + lesson('Dogs'), 'has the same text as pets.md:6.'],
-  [lesson('Cats', 'Domesticated felines demonstrate independence. '.repeat(11)), 'The K-2 lessons read at grade'],
+  [
+    lesson('Cats', 'Domesticated felines demonstrate independence. '.repeat(11)),
+    'The K-2 lessons read at grade',
+  ],
 ])('the checks find problem %#', (text, message) => {
   expect(() => checkLessons(parse(HEADER + lesson('Fine', `${BODY} Fine.`)))).not.toThrow();
   expect(() => checkLessons(parse(HEADER + text))).toThrow(message);
@@ -76,7 +88,9 @@ test.each([
 test('entries made from data state their facts in whole sentences', () => {
   const entries = [...elementEntries(), ...countryEntries(), ...verbEntries()];
   const body = (title) => entries.find((entry) => entry.title === title)?.body;
-  expect(body('Iron')).toMatch(/symbol Fe and atomic number 26.*55\.8.*a transition metal, and a solid/);
+  expect(body('Iron')).toMatch(
+    /symbol Fe and atomic number 26.*55\.8.*a transition metal, and a solid/,
+  );
   expect(body('Netherlands')).toContain('The capital city of the Netherlands is Amsterdam.');
   expect(body('Puerto Rico')).toContain('is a territory');
   expect(body('Past tense of "go"')).toMatch(/"went".*"gone"/);

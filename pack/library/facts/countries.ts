@@ -12,7 +12,13 @@ const TERRITORIES =
   'AI AS AW BL BM CW FK FO GF GG GI GL GP GU IM JE KY MF MP MQ NC PF PM PN PR RE SH SX TC VG VI WF YT';
 const DISPUTED = 'PS TW XK';
 
-const QUESTIONS = ['Where is @?', 'What continent is @ in?', 'What is the capital of @?', 'What language do they speak in @?', 'What is the currency of @?'];
+const QUESTIONS = [
+  'Where is @?',
+  'What continent is @ in?',
+  'What is the capital of @?',
+  'What language do they speak in @?',
+  'What is the currency of @?',
+];
 
 /** Where one city's name would mislead. */
 const CAPITALS: Record<string, string> = {
@@ -29,7 +35,8 @@ const CAPITALS: Record<string, string> = {
 
 /** A place's name as it stands within a sentence: "Peru", "the Netherlands". */
 export function inSentence(place: string): string {
-  const needsThe = /^United|Republic|(?:Islands|Ocean)$|^(?:Bahamas|Gambia|Maldives|Netherlands|Philippines)$/;
+  const needsThe =
+    /^United|Republic|(?:Islands|Ocean)$|^(?:Bahamas|Gambia|Maldives|Netherlands|Philippines)$/;
   return needsThe.test(place) ? `the ${place}` : place;
 }
 

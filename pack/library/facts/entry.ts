@@ -17,6 +17,9 @@ export function factEntry(author: Author, entry: Entry, sentences: (string | fal
 }
 
 /** "a, b and c". */
-export function listOf(items: string[], type: 'conjunction' | 'disjunction' = 'conjunction'): string {
+export function listOf(
+  items: string[],
+  type: 'conjunction' | 'disjunction' = 'conjunction',
+): string {
   return new Intl.ListFormat('en-GB', { type }).format(new Set(items));
 }

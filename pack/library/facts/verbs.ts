@@ -35,7 +35,10 @@ export function irregularVerbs(): IrregularVerb[] {
 }
 
 function either(forms: string[]): string {
-  return listOf(forms.map((form) => `"${form}"`), 'disjunction');
+  return listOf(
+    forms.map((form) => `"${form}"`),
+    'disjunction',
+  );
 }
 
 export function verbEntries(): Draft[] {
@@ -48,7 +51,10 @@ export function verbEntries(): Draft[] {
         unit: 'Irregular verbs from A to Z',
         title: `Past tense of "${verb}"`,
         otherNames: [`Past participle of "${verb}"`],
-        questions: [`What is the past tense of ${verb}?`, `What is the past participle of ${verb}?`],
+        questions: [
+          `What is the past tense of ${verb}?`,
+          `What is the past participle of ${verb}?`,
+        ],
       },
       [
         `The past tense of "${verb}" is ${either(pasts)}.`,

@@ -17,13 +17,17 @@ const EXPLAINED = [
 
 /** Each item of a title such as "Mean, median and mode", and a person's last name. */
 function shortNames({ draft, sentences }: Reading): string[][] {
-  const isPerson = /^(?:\p{Lu}\S+ ){1,3}\p{Lu}\S+$/u.test(draft.title) && sentences.some(({ text }) => /^(?:He|She|His|Her) /.test(text));
+  const isPerson =
+    /^(?:\p{Lu}\S+ ){1,3}\p{Lu}\S+$/u.test(draft.title) &&
+    sentences.some(({ text }) => /^(?:He|She|His|Her) /.test(text));
   const surname = isPerson ? draft.title.split(' ').slice(-1) : [];
   return [...draft.title.replace(/, part \d+$/, '').split(/,? and |, /), ...surname].map(wordsOf);
 }
 
 function subjectsOf(sentence: string): string[] {
-  const clauses = sentence.matchAll(/(?:^|[,;:] )(?:(?:and|but|while|in|during) )?(?:(?:an?|the) )?(\w+)(?:, [^,]+ | [^,;:]+ )/gi);
+  const clauses = sentence.matchAll(
+    /(?:^|[,;:] )(?:(?:and|but|while|in|during) )?(?:(?:an?|the) )?(\w+)(?:, [^,]+ | [^,;:]+ )/gi,
+  );
   return [...clauses].map(([, subject]) => subject!.toLowerCase());
 }
 
@@ -33,8 +37,13 @@ function cuesIn(sentence: string): string[] {
     .map(([kind]) => cueFor(kind as QuestionKind));
 }
 
-export function makeCard(reading: Reading, lexicon: Lexicon, weightOf: (term: string) => number): Card {
-  const telling = (words: string[]): string[] => lexicon.sentenceTerms(words).filter((term) => !isSmall(term));
+export function makeCard(
+  reading: Reading,
+  lexicon: Lexicon,
+  weightOf: (term: string) => number,
+): Card {
+  const telling = (words: string[]): string[] =>
+    lexicon.sentenceTerms(words).filter((term) => !isSmall(term));
   const phrase = (words: string[]): Phrase => {
     const terms = lexicon.phraseTerms(words);
     const weighed = new Set(terms.every(isSmall) ? terms : terms.filter((term) => !isSmall(term)));
@@ -45,13 +54,19 @@ export function makeCard(reading: Reading, lexicon: Lexicon, weightOf: (term: st
     const sentence = words.join(' ');
     return EXPLAINED.map((pattern) => pattern.exec(sentence)?.[1]!.split(' ') ?? []);
   });
-  const defined = [...reading.names, ...shortNames(reading), ...explained].filter((words) => !words.every(isSmall));
+  const defined = [...reading.names, ...shortNames(reading), ...explained].filter(
+    (words) => !words.every(isSmall),
+  );
   return {
     names: [...new Map(reading.names.map(phrase).map((name) => [name.terms, name])).values()],
     asked: reading.asked.map((words) => ({ ...phrase(withoutFrame(words)), kind: kindOf(words) })),
-    sentences: reading.sentences.map(({ text, words }) => [...telling(words), ...cuesIn(text)].join(' ')),
+    sentences: reading.sentences.map(({ text, words }) =>
+      [...telling(words), ...cuesIn(text)].join(' '),
+    ),
     explains: [...new Set(explained.flatMap(telling))].join(' '),
-    subjects: [...new Set(reading.sentences.flatMap(({ text }) => telling(subjectsOf(text))))].join(' '),
+    subjects: [...new Set(reading.sentences.flatMap(({ text }) => telling(subjectsOf(text))))].join(
+      ' ',
+    ),
     defines: [...new Set(defined.map((words) => keyOf(lexicon.phraseTerms(words))))].join(' '),
     hasNamesake: (reading.isQualified && reading.draft.kind !== 'article') || undefined,
     gerunds: telling(reading.names.flat().filter((word) => /ings?$/.test(word))).join(' '),

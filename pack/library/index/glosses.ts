@@ -18,7 +18,8 @@ const PAIRS = [
   /^(?<foreign>[^"]+?) (?:is [^"]*?\p{Lu}\w+ [^"]*?(?:for|meaning)|means) "(?<english>[^"]+)"/gu,
 ];
 
-const FRAME = /^[\s,;]*(?:(?:and|but|while) (?=\S))?(?:in \p{Lu}\w+, )?(?:(?:the )?(?:\w+ )?word for )?|,? in (?:Spanish|French|German)\b|,? (?:and|while|as in) $/giu;
+const FRAME =
+  /^[\s,;]*(?:(?:and|but|while) (?=\S))?(?:in \p{Lu}\w+, )?(?:(?:the )?(?:\w+ )?word for )?|,? in (?:Spanish|French|German)\b|,? (?:and|while|as in) $/giu;
 
 /** "Sofa, or couch" and "Thirty (30)" are two ways each to say one thing. */
 function alternatives(english: string): string[] {
@@ -35,13 +36,17 @@ function onlyLanguage(words: string[]): string | undefined {
 
 export function findGlosses({ draft, names, context, sentences }: Reading): Gloss[] {
   if (draft.subject !== 'languages' || draft.kind === 'article') return [];
-  const ofPassage = onlyLanguage(names[0] ?? []) ?? onlyLanguage([...context, ...sentences.flatMap(({ words }) => words)]);
+  const ofPassage =
+    onlyLanguage(names[0] ?? []) ??
+    onlyLanguage([...context, ...sentences.flatMap(({ words }) => words)]);
   return sentences.flatMap(({ text, words }, sentence) => {
     const language = languagesIn(words).length > 0 ? onlyLanguage(words) : ofPassage;
     if (!language) return [];
     return PAIRS.flatMap((pattern) => [...text.matchAll(pattern)]).flatMap(({ groups }) => {
       const foreign = glossKey('foreign', groups!.foreign!);
-      const keys = new Set(alternatives(groups!.english!).map((english) => glossKey('english', english)));
+      const keys = new Set(
+        alternatives(groups!.english!).map((english) => glossKey('english', english)),
+      );
       return [...keys].filter(Boolean).map((english) => ({ language, english, foreign, sentence }));
     });
   });

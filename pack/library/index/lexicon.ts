@@ -9,7 +9,11 @@ import type { Reading } from './reading';
 import { SAME } from './synonyms';
 
 /** Verb forms that are more often other words. */
-const HOMOGRAPHS = new Set('bit bore born borne bound dove felt found ground lay left lent rebound rose saw slew wound'.split(' '));
+const HOMOGRAPHS = new Set(
+  'bit bore born borne bound dove felt found ground lay left lent rebound rose saw slew wound'.split(
+    ' ',
+  ),
+);
 
 /** Turns words into the terms that they are indexed as. */
 export interface Lexicon {
@@ -24,7 +28,10 @@ export interface Lexicon {
 }
 
 function americanSpelling(word: string): string {
-  return word.replace(/our/, 'or').replace(/([iy])s(e|ing|ation)/, '$1z$2').replace(/([tb])re(s?)$/, '$1er$2');
+  return word
+    .replace(/our/, 'or')
+    .replace(/([iy])s(e|ing|ation)/, '$1z$2')
+    .replace(/([tb])re(s?)$/, '$1er$2');
 }
 
 function findAliases(): Lexicon['aliases'] {
@@ -34,13 +41,17 @@ function findAliases(): Lexicon['aliases'] {
       verb,
       ...[...pasts, ...participles].filter((form) => !HOMOGRAPHS.has(form)),
     ]),
-    ...[...british10, ...british20, ...british35, ...british50].map((word) => [americanSpelling(word), word]),
+    ...[...british10, ...british20, ...british35, ...british50].map((word) => [
+      americanSpelling(word),
+      word,
+    ]),
   ];
   const aliases: Lexicon['aliases'] = new Map();
   for (const [first, ...others] of groups.filter((group) => !group.some(isSmall))) {
     const term = aliases.get(stemOf(first!))?.term ?? stemOf(first!);
     for (const word of others) {
-      if (stemOf(word) !== term && !aliases.has(stemOf(word))) aliases.set(stemOf(word), { word, term });
+      if (stemOf(word) !== term && !aliases.has(stemOf(word)))
+        aliases.set(stemOf(word), { word, term });
     }
   }
   return aliases;
@@ -51,7 +62,10 @@ export function makeLexicon(lessons: Reading[]): Lexicon {
   const stem = remembering(stemOf);
   const termOf = remembering((word) => aliases.get(stem(word))?.term ?? stem(word));
   const written = new Set(
-    lessons.flatMap(({ names, sentences }) => [...names.flat(), ...sentences.flatMap(({ words }) => words)]),
+    lessons.flatMap(({ names, sentences }) => [
+      ...names.flat(),
+      ...sentences.flatMap(({ words }) => words),
+    ]),
   );
   const isWord = (word: string): boolean =>
     written.has(word) || written.has(word.endsWith('s') ? word.slice(0, -1) : `${word}s`);

@@ -48,7 +48,12 @@ function profile(passage: Linkable, weightOf: (term: string) => number): Profile
     ...passage,
     title: splitTerms(names[0]?.terms ?? '').filter((term) => term !== 'the'),
     titleTerms: [...new Set(names.flatMap(({ terms }) => telling(terms)))],
-    mainKeys: [...names.slice(0, 1), ...asked.slice(0, 1).filter(({ terms, kind }) => kind === 'define' || telling(terms).length > 2)].map(key),
+    mainKeys: [
+      ...names.slice(0, 1),
+      ...asked
+        .slice(0, 1)
+        .filter(({ terms, kind }) => kind === 'define' || telling(terms).length > 2),
+    ].map(key),
     keys: new Set([...names, ...asked].map(key)),
     vector: new Map(weighted.map(([term, weight]) => [term, weight / length])),
   };
@@ -61,11 +66,18 @@ function likeness(a: Profile, b: Profile): number {
 }
 
 function isSameTopic(a: Profile, b: Profile, alike: number): boolean {
-  const sharesName = a.mainKeys.some((key) => b.keys.has(key)) || b.mainKeys.some((key) => a.keys.has(key));
-  const holdsTitle = (outer: Profile, inner: Profile): boolean => inner.title.every((term) => outer.titleTerms.includes(term));
-  const needed = sharesName ? ALIKE.sharedName : holdsTitle(a, b) || holdsTitle(b, a) ? ALIKE.partOfName : ALIKE.otherName;
+  const sharesName =
+    a.mainKeys.some((key) => b.keys.has(key)) || b.mainKeys.some((key) => a.keys.has(key));
+  const holdsTitle = (outer: Profile, inner: Profile): boolean =>
+    inner.title.every((term) => outer.titleTerms.includes(term));
+  const needed = sharesName
+    ? ALIKE.sharedName
+    : holdsTitle(a, b) || holdsTitle(b, a)
+      ? ALIKE.partOfName
+      : ALIKE.otherName;
   // A name means something else more often in another subject, or at a very different age.
-  const isFar = a.draft.subject !== b.draft.subject || Math.abs(bandsAbove(a.draft.grade, b.draft.grade)) > 2;
+  const isFar =
+    a.draft.subject !== b.draft.subject || Math.abs(bandsAbove(a.draft.grade, b.draft.grade)) > 2;
   return alike >= needed + (isFar ? ALIKE.whenFar : 0);
 }
 
@@ -112,7 +124,14 @@ export function findLinks(passages: Linkable[], weightOf: (term: string) => numb
     }
     // Failing any that are alike, the unit's next lessons follow on.
     const following = [1, 2, -1].flatMap((step) => profiles[at + step] ?? []);
-    next.push(...following.filter((lesson) => lesson.draft.kind === 'lesson' && lesson.draft.unit === draft.unit && !next.includes(lesson)));
+    next.push(
+      ...following.filter(
+        (lesson) =>
+          lesson.draft.kind === 'lesson' &&
+          lesson.draft.unit === draft.unit &&
+          !next.includes(lesson),
+      ),
+    );
     return [
       ...[...same.values()].map((lesson): Link => ({
         number,

@@ -21,7 +21,12 @@ export function read(draft: Draft): Reading {
     isQualified: qualifier !== '',
     names: [name!, ...draft.otherNames, ...bold].map(wordsOf).filter((words) => words.length > 0),
     asked: draft.questions.map(wordsOf),
-    sentences: splitSentences(plainText(draft.body)).map((text) => ({ text, words: wordsOf(text) })),
-    context: wordsOf(draft.kind === 'article' ? qualifier : `${qualifier} ${draft.unit} ${draft.subject}`),
+    sentences: splitSentences(plainText(draft.body)).map((text) => ({
+      text,
+      words: wordsOf(text),
+    })),
+    context: wordsOf(
+      draft.kind === 'article' ? qualifier : `${qualifier} ${draft.unit} ${draft.subject}`,
+    ),
   };
 }

@@ -18,8 +18,16 @@ export function readRelations(folder: string): Relations {
   const commonest = new Set<string>();
   for (const [part, name] of Object.entries(FILES)) {
     const read = (kind: string): string => readFileSync(join(folder, `${kind}.${name}`), 'latin1');
-    for (const [line, offset, words] of read('data').matchAll(/^(\d{8}) \d\d \w \w\w (.*?) \w \d{3} [^|]*/gm)) {
-      synsets.set(part + offset, { line, words: words!.toLowerCase().replace(/\(\w+\)/g, '').split(/ \w /) });
+    for (const [line, offset, words] of read('data').matchAll(
+      /^(\d{8}) \d\d \w \w\w (.*?) \w \d{3} [^|]*/gm,
+    )) {
+      synsets.set(part + offset, {
+        line,
+        words: words!
+          .toLowerCase()
+          .replace(/\(\w+\)/g, '')
+          .split(/ \w /),
+      });
     }
     for (const [, word, offset] of read('index').matchAll(/^([a-z]+) .*? (\d{8})/gm)) {
       commonest.add(part + offset + word);
@@ -33,7 +41,8 @@ export function readRelations(folder: string): Relations {
     for (const [, offset, part, from, to] of line.matchAll(DERIVED_FROM)) {
       const word = words[parseInt(from!, 16) - 1];
       const other = synsets.get(part! + offset)?.words[parseInt(to!, 16) - 1];
-      if (word && other && word !== other && /^[a-z]+$/.test(word + other)) relations.kin.push([word, other]);
+      if (word && other && word !== other && /^[a-z]+$/.test(word + other))
+        relations.kin.push([word, other]);
     }
   }
   return relations;

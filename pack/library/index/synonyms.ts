@@ -1,5 +1,8 @@
 function groups(text: string): string[][] {
-  return text.split(/[;\n]/).map((group) => group.trim().split(' ')).filter((group) => group.length > 1);
+  return text
+    .split(/[;\n]/)
+    .map((group) => group.trim().split(' '))
+    .filter((group) => group.length > 1);
 }
 
 /** Words that can stand for each other in any school question. Each group is indexed as its first. */
@@ -24,6 +27,7 @@ export const SAME = groups(`
   hippopotamus hippo; rhinoceros rhino; dinosaur dino; chimpanzee chimp; carbohydrate carb; mother mom mum
   father dad; stomach tummy; rabbit bunny; urine pee; centimeter cm; millimeter mm; kilometer km
   kilogram kg; milliliter ml; ounce oz; pound lb lbs; maximum max; aluminum aluminium; sulfur sulphur
+  temperature temp; equation eq eqn; vocabulary vocab; average avg; information info; biology bio
   cesium caesium; gray grey; practice practise; defense defence; mold mould; program programme; plow plough
   esophagus oesophagus; hemoglobin haemoglobin; fetus foetus; estrogen oestrogen; vs versus; junior jr
 `);
@@ -51,5 +55,6 @@ export const NEAR = groups(`
   america american united; britain british england english; money currency; talk speak say; speak language
   boat ship; house home dwelling; make invent; symbol stand; destroy ruin; revolution orbit; absorb take
   die death dead kill stab; collide meet push; largest greatest most; talk conversation; hair fur; test measure
+  man person; woman person; boy guy male man; girl female woman
   picture image drawing; song music tune; sound noise; sleep rest; scared afraid fear; right correct; wrong incorrect
 `);

@@ -37,8 +37,13 @@ function groupsBy(words: string[], keyOf: (word: string) => string): string[][] 
 
 /** Long words that are easily written for each other, such as "complimentary" and "complementary". */
 function soundAlikes(words: string[]): string[][] {
-  return groupsBy(words.filter((word) => word.length > 6), (word) => soundKeys(word)[0]!)
-    .flatMap((group) => group.flatMap((word, at) => group.slice(0, at).map((other) => [word, other])))
+  return groupsBy(
+    words.filter((word) => word.length > 6),
+    (word) => soundKeys(word)[0]!,
+  )
+    .flatMap((group) =>
+      group.flatMap((word, at) => group.slice(0, at).map((other) => [word, other])),
+    )
     .filter(([word, other]) => slipCost(word!, other!) <= word!.length / 6);
 }
 
@@ -47,14 +52,23 @@ function families(words: string[]): string[][] {
   const known = new Set(words);
   const degrees = words
     .filter((word) => word.endsWith('est') && known.has(word.replace(/st$/, 'r')))
-    .map((word) => [word, word.replace(/st$/, 'r'), word.replace(/iest$/, 'y').replace(/(?:([gtn])\1)?est$/, '$1')]);
+    .map((word) => [
+      word,
+      word.replace(/st$/, 'r'),
+      word.replace(/iest$/, 'y').replace(/(?:([gtn])\1)?est$/, '$1'),
+    ]);
   return [...groupsBy(words, stemmer), ...degrees];
 }
 
 /** A row for every stem in the library, and for every other that is tied to one of those. */
-export function vocabularyRows(usage: Usage, lexicon: Lexicon, relations: Relations): VocabularyRow[] {
+export function vocabularyRows(
+  usage: Usage,
+  lexicon: Lexicon,
+  relations: Relations,
+): VocabularyRow[] {
   // Outside text has slips of its own, which must not pass for words.
-  const isEstablished = (term: string): boolean => usage.lessons.has(term) || usage.articles.of(term) > 2;
+  const isEstablished = (term: string): boolean =>
+    usage.lessons.has(term) || usage.articles.of(term) > 2;
   const written = [...usage.words].sort(([, a], [, b]) => b - a).map(([word]) => word);
   const spellings = new Map<string, string>();
   const addSpelling = (word: string): void => {
@@ -77,8 +91,15 @@ export function vocabularyRows(usage: Usage, lexicon: Lexicon, relations: Relati
     }
     return (term) => [...(ties.get(term) ?? [])].slice(0, MOST_RELATED).join(' ');
   };
-  const kinOf = tie([...families(written.filter((word) => isEstablished(lexicon.termOf(word)))), ...relations.kin]);
-  const nearOf = tie([...NEAR, ...soundAlikes(written.filter((word) => usage.lessons.has(lexicon.termOf(word)))), ...relations.near]);
+  const kinOf = tie([
+    ...families(written.filter((word) => isEstablished(lexicon.termOf(word)))),
+    ...relations.kin,
+  ]);
+  const nearOf = tie([
+    ...NEAR,
+    ...soundAlikes(written.filter((word) => usage.lessons.has(lexicon.termOf(word)))),
+    ...relations.near,
+  ]);
 
   return [...spellings].map(([stem, word]) => {
     const term = lexicon.termOf(word);

@@ -42,7 +42,13 @@ export function termTraits(lessons: Reading[], lexicon: Lexicon): (term: string)
     count.holding.add(new Set([...answer.keys(), ...questions]));
     count.asking.add(questions);
     count.answering.add(questions.filter((term) => answer.has(term)));
-    count.titled.add(names.map((name) => name.filter((word) => !isSmall(word))).filter((name) => name.length === 1).flat().map(lexicon.termOf));
+    count.titled.add(
+      names
+        .map((name) => name.filter((word) => !isSmall(word)))
+        .filter((name) => name.length === 1)
+        .flat()
+        .map(lexicon.termOf),
+    );
     count.dwelling.add([...answer.keys()].filter((term) => answer.of(term) > 1));
     count.capitalizing.add(new Set(wordsOf(capitalized.join('')).map(lexicon.termOf)));
   }
@@ -51,7 +57,9 @@ export function termTraits(lessons: Reading[], lexicon: Lexicon): (term: string)
   const size = Math.max(lessons.length, USUAL_SIZE);
   return (term) => {
     const holding = count.holding.of(term);
-    const need = share(count.answering.of(term), count.asking.of(term), 0.9) * (everyday.has(term) ? EVERYDAY : 1);
+    const need =
+      share(count.answering.of(term), count.asking.of(term), 0.9) *
+      (everyday.has(term) ? EVERYDAY : 1);
     return {
       weight: isSmall(term) ? SMALL_WEIGHT : Math.log(size / (holding + 1)) * need,
       topical: share(count.dwelling.of(term), holding, 0.3),

@@ -92,6 +92,13 @@ export default defineConfig(
       'no-restricted-imports': [
         'error',
         {
+          paths: [
+            {
+              name: 'react',
+              importNames: ['useEffectEvent'],
+              message: 'React 19.2 never updates it inside memo(). Use use-latest-callback.',
+            },
+          ],
           patterns: [
             {
               group: ['fflate'],

@@ -1,6 +1,7 @@
 import type { SqlReader } from '@chalkpack/core/ports';
 import { explain } from '@chalkpack/core/refusal';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { usePack } from './usePack';
 
 export interface PackQuery<Data> {
@@ -19,7 +20,7 @@ export function usePackQuery<Data>(
   const { db } = usePack();
   const wanted = JSON.stringify(key);
   const [result, setResult] = useState<{ key: string; data?: Data; error?: string }>();
-  const run = useEffectEvent(read);
+  const run = useLatestCallback(read);
 
   useEffect(() => {
     if (!db) return;
@@ -31,7 +32,7 @@ export function usePackQuery<Data>(
     return () => {
       current = false;
     };
-  }, [db, wanted]);
+  }, [db, wanted, run]);
 
   return { data: result?.data, loading: result?.key !== wanted, error: result?.error ?? null };
 }

@@ -1,6 +1,7 @@
 import { answerFrom } from '@chalkpack/core/answer/ask';
 import type { AskEntry } from '@chalkpack/schemas/records/ask';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { useAppDispatch, useSetting } from '../../hooks/store';
 import { usePack } from '../../hooks/usePack';
 import { askQuestion, type AskRequest, type Reply } from '../../state/ask/askQuestion';
@@ -16,7 +17,7 @@ export function useAsking(turn: Turn | null): { reply: Reply | null; stop: () =>
   const [shown, setShown] = useState<{ turn: Turn; reply: Reply }>();
   const working = useRef<AbortController>(null);
 
-  const answer = useEffectEvent(
+  const answer = useLatestCallback(
     async (asked: Turn, stop: AbortSignal, show: (reply: Reply) => void) => {
       const { kept: entry, question } = asked;
       if (!entry) return dispatch(askQuestion(db, asked, stop, show));
@@ -40,7 +41,7 @@ export function useAsking(turn: Turn | null): { reply: Reply | null; stop: () =>
       current = false;
       controller.abort();
     };
-  }, [turn, status]);
+  }, [turn, status, answer]);
 
   return { reply: shown?.turn === turn ? shown.reply : null, stop: () => working.current?.abort() };
 }

@@ -7,8 +7,9 @@ import {
 } from '@chalkpack/core/practice/round';
 import type { SqlReader } from '@chalkpack/core/ports';
 import { explain, Refusal } from '@chalkpack/core/refusal';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useStore } from 'react-redux';
+import useLatestCallback from 'use-latest-callback';
 import { useAppDispatch, useSetting } from '../../hooks/store';
 import { usePack } from '../../hooks/usePack';
 import { useServices } from '../../hooks/useServices';
@@ -40,7 +41,7 @@ export function useRound(id: ActivityId, options: unknown): RoundPlay {
     if (!db) throw new Refusal('This game needs the knowledge pack.');
     return db;
   }
-  const deal = useEffectEvent(async () => {
+  const deal = useLatestCallback(async () => {
     const state = store.getState();
     const dealer = { state, band, pack, random: services.random, now: services.now() };
     return startRound(
@@ -50,7 +51,7 @@ export function useRound(id: ActivityId, options: unknown): RoundPlay {
   });
   useEffect(() => {
     deal().then(setRound, (error: unknown) => setProblem(explain(error)));
-  }, []);
+  }, [deal]);
 
   function answer(right: boolean): void {
     const turn = round?.turns[round.at];

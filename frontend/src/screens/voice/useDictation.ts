@@ -1,6 +1,7 @@
 import { explain } from '@chalkpack/core/refusal';
 import { dictate } from '@chalkpack/core/voice/dictate';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { useServices } from '../../hooks/useServices';
 
 type Stage =
@@ -22,7 +23,7 @@ export function useDictation(modelPath: string, onText: (text: string) => void):
   const [attempt, setAttempt] = useState(() => new AbortController());
   const [stage, setStage] = useState<Stage>({ name: 'listening' });
   const [levels, setLevels] = useState(QUIET);
-  const deliver = useEffectEvent(onText);
+  const deliver = useLatestCallback(onText);
 
   useEffect(() => {
     const cancel = new AbortController();
@@ -44,7 +45,7 @@ export function useDictation(modelPath: string, onText: (text: string) => void):
         (error: unknown) => setStage({ name: 'failed', message: explain(error) }),
       );
     return () => cancel.abort();
-  }, [services, modelPath, attempt]);
+  }, [services, modelPath, attempt, deliver]);
 
   return {
     stage,

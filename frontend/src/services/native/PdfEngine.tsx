@@ -5,7 +5,8 @@ import type { DOMProps } from 'expo/dom';
 import { getDocument } from 'pdfjs-dist/legacy/build/pdf.mjs';
 // A page loaded from a file cannot start a worker. With this import, pdf.js needs none.
 import 'pdfjs-dist/legacy/build/pdf.worker.mjs';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { serveOverBridge, type PdfBridge } from '../pdf/bridge';
 import { pagesOf } from '../pdf/pages';
 
@@ -17,13 +18,13 @@ interface Props extends PdfBridge {
 
 /** Runs pdf.js in a web view, since Hermes has no canvas. It draws nothing. */
 export default function PdfEngine({ readPiece, exchange, readDecoder }: Props): null {
-  const serve = useEffectEvent(() => {
+  const serve = useLatestCallback(() => {
     const BinaryDataFactory = factoryOf(readDecoder);
     return serveOverBridge({ readPiece, exchange }, (data) =>
       pagesOf(getDocument({ data, BinaryDataFactory, isEvalSupported: false })),
     );
   });
-  useEffect(() => void serve(), []);
+  useEffect(() => void serve(), [serve]);
   return null;
 }
 

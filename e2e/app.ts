@@ -1,5 +1,5 @@
-import AxeBuilder from '@axe-core/playwright';
 import { test as base, expect, type Page } from '@playwright/test';
+import { expectAccessible } from './axe';
 
 /** From react-native-modal on the web, and from requests that a test cuts off. */
 const NOT_OURS = /BackHandler is not supported|Accessing element\.ref|Failed to load resource/;
@@ -18,15 +18,21 @@ export class AppPage {
       if (message.type() === 'error' && !NOT_OURS.test(message.text()))
         this.errors.push(message.text());
     });
-    page.context().on('request', (request) => {
+    const note = (request: { url(): string }) => {
       const url = new URL(request.url());
-      if (url.protocol.startsWith('http') && url.origin !== baseURL) this.requests.push(url);
-    });
+      if (url.host && url.host !== new URL(baseURL).host) this.requests.push(url);
+    };
+    page.context().on('request', note);
+    page.on('websocket', note);
   }
 
   /** A fresh install, past Setup. */
   async start({ pack = false } = {}) {
     await this.page.goto('/');
+    await this.finishSetup({ pack });
+  }
+
+  async finishSetup({ pack }: { pack: boolean }) {
     if (pack) {
       await this.tap(/^Download/);
       await this.button('Start studying now').click({ timeout: 100_000 });
@@ -46,10 +52,28 @@ export class AppPage {
     await this.relaunch();
   }
 
-  /** The app promises to lose at most the last second, so that is how long this waits. */
+  /**
+   * The app promises to lose at most the last second. This waits a little less, counted in turns of
+   * the page and of its storage worker, so that a busy machine cannot cut it short.
+   */
+  async letSave() {
+    const storage = this.page.workers().findLast((worker) => worker.url().includes('storage'))!;
+    for (let round = 0; round < 6; round++) {
+      await this.page.evaluate(async () => {
+        for (let turn = 0; turn < 10; turn++) await new Promise((done) => setTimeout(done, 10));
+      });
+      await storage.evaluate(() => new Promise((done) => setTimeout(done)));
+    }
+  }
+
   async relaunch() {
-    await this.page.waitForTimeout(1000);
+    await this.letSave();
     await this.page.reload();
+  }
+
+  /** No timer fires until `page.clock.resume()`. Playwright can pause only at a time still to come. */
+  stopClock() {
+    return this.page.clock.pauseAt(Date.now() + 60_000);
   }
 
   button(name: string | RegExp) {
@@ -65,8 +89,8 @@ export class AppPage {
     return this.page.getByText(text).filter({ visible: true });
   }
 
-  tap(name: string | RegExp) {
-    return this.button(name).click();
+  async tap(...names: (string | RegExp)[]) {
+    for (const name of names) await this.button(name).click();
   }
 
   choose(name: string | RegExp) {
@@ -79,20 +103,9 @@ export class AppPage {
     for (const start of path) await this.tap(new RegExp(`^${start}`));
   }
 
-  /** Runs axe on what is showing, in both themes. */
-  async expectAccessible() {
-    for (const colorScheme of ['dark', 'light'] as const) {
-      await this.page.emulateMedia({ colorScheme });
-      await this.page.waitForTimeout(100);
-      const { violations } = await new AxeBuilder({ page: this.page })
-        .setLegacyMode()
-        .options({ resultTypes: ['violations'] })
-        .analyze();
-      const found = violations.flatMap(({ id, nodes }) =>
-        nodes.map((node) => `${id}: ${node.html} ${node.failureSummary}`),
-      );
-      expect(found, `axe, ${colorScheme} theme`).toEqual([]);
-    }
+  /** Each registered screen gets this once, in `walk/`. Call it only for a dialog or a panel of its own. */
+  expectAccessible(what: string) {
+    return expectAccessible(this.page, what);
   }
 }
 

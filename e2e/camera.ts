@@ -11,17 +11,13 @@ export const test = base.extend<{ phoneFacing: (jpeg: Buffer) => Promise<AppPage
       const video = testInfo.outputPath(`camera-${phones.length}.mjpeg`);
       await writeFile(video, jpeg);
       const browser = await chromium.launch(
-        chromiumOptions([
-          '--use-fake-device-for-media-stream',
-          `--use-file-for-fake-video-capture=${video}`,
-          '--deny-permission-prompts',
-        ]),
+        chromiumOptions([`--use-file-for-fake-video-capture=${video}`]),
       );
       const page = await browser.newPage({
         ...contextOptions,
         baseURL,
         viewport,
-        permissions: ['camera'],
+        permissions: ['camera', 'microphone'],
       });
       const app = new AppPage(page, baseURL!);
       phones.push({ browser, app });

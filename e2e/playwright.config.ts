@@ -16,8 +16,7 @@ export default defineConfig({
   reporter: 'list',
   use: {
     baseURL: running ?? `http://localhost:${process.env.E2E_PORT ?? 8181}`,
-    // Wide enough for the phone frame and the developer controls beside it.
-    viewport: { width: 900, height: 880 },
+    viewport: { width: 390, height: 844 },
     actionTimeout: 45_000,
     contextOptions: { reducedMotion: 'reduce' },
     launchOptions: chromiumOptions(),

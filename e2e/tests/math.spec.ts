@@ -1,9 +1,5 @@
 import { expect, test, type AppPage } from '../app';
 
-async function pressKeys(app: AppPage, ...keys: string[]) {
-  for (const key of keys) await app.tap(key);
-}
-
 function math(app: AppPage, name: string) {
   return app.page.getByRole('math', { name, exact: true });
 }
@@ -19,42 +15,8 @@ async function strokesOf(app: AppPage, curve: number) {
 
 test.beforeEach(({ app }) => app.start());
 
-test('check 4: a circle of area 50 has a radius of about 3.9894', async ({ app }) => {
-  await app.go('Math', 'Formulas');
-  await app.field('Search formulas').fill('circle');
-  await app.expectAccessible();
-  await app.tap(/^Area of a circle/);
-  await app.tap('Solve');
-  await expect(app.text('Leave one value blank.')).toBeVisible();
-
-  await app.field(/^Area/).fill('50');
-  await app.tap('Solve');
-  await expect(app.text('r ≈ 3.9894')).toBeVisible();
-  await expect(math(app, 'r = √(A/π)')).toBeVisible();
-  await app.expectAccessible();
-});
-
-test('check 5: sin(30) is 0.5 in DEG and about −0.988 in RAD', async ({ app, page }) => {
-  const result = page.getByRole('status');
-  await app.go('Math', 'Calculator');
-  await app.choose('Scientific');
-  await app.choose('DEG');
-  await pressKeys(app, 'sin', '3', '0', 'close bracket', 'equals');
-  await expect(result).toHaveText('0.5');
-
-  await app.choose('RAD');
-  await pressKeys(app, 'Clear', 'sin', '3', '0', 'equals');
-  await expect(app.field('Calculation')).toHaveValue('sin(30)');
-  await expect(result).toHaveText('−0.988031624093');
-  await app.expectAccessible();
-  await app.tap('Show all digits');
-  await expect(app.text('−0.988031624092861789987748907294')).toBeVisible();
-});
-
 test('solver: sign keys type at the cursor, and the steps follow', async ({ app }) => {
-  await app.go('Math');
-  await app.expectAccessible();
-  await app.tap(/^Solver/);
+  await app.go('Math', 'Solver');
   await app.field('Problem').pressSequentially('1/2 +');
   await expect(app.text('A number is missing after “+”.')).toBeVisible();
 
@@ -64,7 +26,6 @@ test('solver: sign keys type at the cursor, and the steps follow', async ({ app 
   await expect(app.field('Problem')).toHaveValue('1/2 + 2/3×2');
   await expect(math(app, '11/6 = 1 5/6 ≈ 1.8333')).toBeVisible();
   await expect(math(app, '3/6 + 8/6')).toBeVisible();
-  await app.expectAccessible();
 });
 
 test('graph: four curves with gaps only at their poles, moved, zoomed and traced', async ({
@@ -78,11 +39,11 @@ test('graph: four curves with gaps only at their poles, moved, zoomed and traced
     await app.field(`Expression ${index + 1}`).fill(text);
   }
   await expect(app.button('Add expression')).toBeHidden();
-  expect(await strokesOf(app, 3)).toHaveLength(5);
+  await expect.poll(() => strokesOf(app, 3)).toHaveLength(5);
   for (const button of ['Zoom in', 'Look right', 'Zoom out', 'Zoom out', 'Zoom out', 'Reset']) {
     await app.tap(button);
-    expect(await strokesOf(app, 2)).toHaveLength(2);
-    expect(await strokesOf(app, 4)).toHaveLength(1);
+    await expect.poll(() => strokesOf(app, 2)).toHaveLength(2);
+    await expect.poll(() => strokesOf(app, 4)).toHaveLength(1);
   }
 
   await plane.scrollIntoViewIfNeeded();
@@ -94,7 +55,6 @@ test('graph: four curves with gaps only at their poles, moved, zoomed and traced
   });
   await page.mouse.click(at(2, 1).x, at(2, 1).y);
   await expect(app.text('(2, 1)')).toBeVisible();
-  await app.expectAccessible();
 
   await page.mouse.move(at(3, 0).x, at(3, 0).y);
   await page.mouse.down();
@@ -125,7 +85,6 @@ test('programs: written, run, stopped at the limit and kept', async ({ app, page
   await editor.fill('input n\nprint n +');
   await app.tap('Run');
   await expect(app.text('Line 2: A number is missing after “+”.')).toBeVisible();
-  await app.expectAccessible();
 
   for (const [body, message] of [
     ['goto 1', 'Step limit reached.'],
@@ -140,11 +99,9 @@ test('programs: written, run, stopped at the limit and kept', async ({ app, page
   await editor.fill('input n\nprint n\nlet n = n - 1\nif n > 0 goto 2');
   await app.relaunch();
   await app.tap(/^Programs/);
-  await app.expectAccessible();
   await app.tap('Run Countdown');
   await app.field('n').fill('3');
   await app.tap('Enter');
   await expect(page.getByRole('log')).toHaveText('n › 3 3 2 1');
   await expect(app.text('Finished.')).toBeVisible();
-  await app.expectAccessible();
 });

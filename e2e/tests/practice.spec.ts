@@ -1,29 +1,14 @@
 import { expect, test, type AppPage } from '../app';
-
-// Every control is found, and every card read, by its screen reader label alone.
-
-const card = (app: AppPage) => app.page.getByRole('heading', { level: 2 }).first();
-const status = (app: AppPage, name: string | RegExp) => app.page.getByRole('status', { name });
-const group = (app: AppPage, name: string | RegExp) => app.page.getByRole('group', { name });
+import { answerSum, card, group, pickFirstChoice, status } from '../steps/practice';
 
 async function open(app: AppPage, options = { pack: false }) {
   await app.start(options);
   await app.goOffline();
 }
 
-/** Answers the sum on show, wrong by `slip`, and gives it as it was spoken. */
-async function answerSum(app: AppPage, slip = 0) {
-  const sum = (await card(app).getAttribute('aria-label'))!;
-  const [a, b = a] = sum.match(/\d+/g)!.map(Number);
-  const answer = sum.includes('plus') ? a + b : a * b;
-  for (const digit of String(answer + slip)) await app.tap(digit);
-  await app.tap('Check');
-  return sum;
-}
-
 async function pickFirstChoices(app: AppPage, count: number) {
   for (let left = count; left > 0; left--) {
-    await group(app, 'Choices').getByRole('button').first().click();
+    await pickFirstChoice(app);
     await expect(group(app, /^Right answer/)).toHaveCount(1);
     await app.tap(left > 1 ? 'Next' : 'Finish');
   }
@@ -37,7 +22,6 @@ test('flashcards: a miss shows its answer and comes back, and the best streak is
   await app.go('Math', 'Flashcards');
   await app.choose('Multiply');
   await app.tap('Start');
-  await app.expectAccessible();
 
   const missed = await answerSum(app, 1);
   await expect(status(app, /^Not this time. The answer is \d+$/)).toBeVisible();
@@ -48,13 +32,12 @@ test('flashcards: a miss shows its answer and comes back, and the best streak is
   await expect(group(app, 'Score 9, streak 9')).toBeVisible();
   await answerSum(app);
   await expect(status(app, 'Round over: 10 of 11 right')).toBeVisible();
-  await app.expectAccessible();
+  await app.expectAccessible('a round’s summary');
 
   await app.tap('Done');
   await expect(
     page.getByRole('img', { name: `9 of 169 facts known. Still to learn: ${missed}.` }),
   ).toBeVisible();
-  await app.expectAccessible();
   await app.relaunch();
   await expect(app.button('Flashcards Best streak 10')).toBeVisible();
 });
@@ -63,7 +46,7 @@ test('tricks: a tip, ten exercises, and the trick worked on a miss', async ({ ap
   await open(app);
   await app.go('Math', 'Tricks', 'Times 9');
   await expect(group(app, 'Step 2. Take away one 14: 140 minus 14 equals 126')).toBeVisible();
-  await app.expectAccessible();
+  await app.expectAccessible('a trick’s tip');
   await app.tap('Start');
 
   const number = parseInt(await answerSum(app, 1));
@@ -82,7 +65,6 @@ test('tricks: a tip, ten exercises, and the trick worked on a miss', async ({ ap
 test('games: a whole round of each', async ({ app, page }) => {
   await open(app, { pack: true });
   await app.go('More', 'Practice');
-  await app.expectAccessible();
   async function play(game: RegExp, round: () => Promise<void>, result: RegExp) {
     await app.tap(game);
     await app.tap('Start');
@@ -94,7 +76,6 @@ test('games: a whole round of each', async ({ app, page }) => {
 
   async function make24() {
     const signs = { plus: 'Add', minus: 'Subtract', times: 'Multiply', 'divided by': 'Divide' };
-    await app.expectAccessible();
     for (let move = 0; move < 3; move++) {
       await app.tap('Hint');
       const hint = await status(app, /^Try/).getAttribute('aria-label');
@@ -118,7 +99,6 @@ test('games: a whole round of each', async ({ app, page }) => {
     await app.tap('Hint');
     await group(app, 'Letters').getByRole('button', { disabled: false }).first().click();
     await expect(status(app, /^Your word: \w \w$/)).toBeVisible();
-    await app.expectAccessible();
     for (let left = 6; left > 0; left--) {
       await app.tap('Show me');
       await app.tap(left > 1 ? 'Next' : 'Finish');
@@ -129,8 +109,7 @@ test('games: a whole round of each', async ({ app, page }) => {
   await play(/^Idiom Match/, () => pickFirstChoices(app, 8), /of 8 right/);
 
   async function libraryQuiz() {
-    await group(app, 'Choices').getByRole('button').first().click();
-    await app.expectAccessible();
+    await pickFirstChoice(app);
     const clue = (await card(app).innerText()).replace(/^_+/, '');
     await app.tap('Lesson');
     await expect(page.getByRole('heading', { name: 'Library Quiz' })).toBeHidden();
@@ -174,7 +153,6 @@ test('review: missed facts come back as the days pass, until they are removed', 
   await comeBackIn(2);
   await app.tap('Practice 1 to review');
   await app.tap('See all cards');
-  await app.expectAccessible();
   await app.tap(`Remove ${forgotten}`);
 
   await comeBackIn(5);
@@ -182,5 +160,4 @@ test('review: missed facts come back as the days pass, until they are removed', 
   await app.tap('Progress');
   await expect(group(app, 'Days practised: 2')).toBeVisible();
   await expect(group(app, 'Accuracy: 40%')).toBeVisible();
-  await app.expectAccessible();
 });

@@ -18,7 +18,6 @@ test('words: all four tools work offline, and a star is kept', async ({ app }) =
     await expect(app.text(/marijuana/)).toHaveCount(0);
     await app.field('Look up a word').fill('nessesary');
     await app.tap('Star necessary');
-    await app.expectAccessible();
   });
 
   await test.step('thesaurus', async () => {
@@ -27,7 +26,6 @@ test('words: all four tools work offline, and a star is kept', async ({ app }) =
     await expect(app.text('Absolutely needed.')).toBeVisible();
     await app.tap('Back');
     await expect(app.text('Opposites').first()).toBeVisible();
-    await app.expectAccessible();
   });
 
   await test.step('idioms', async () => {
@@ -37,7 +35,6 @@ test('words: all four tools work offline, and a star is kept', async ({ app }) =
     await app.tap('Clear search');
     await app.tap('Happiness');
     await expect(app.text('Very content.')).toBeVisible();
-    await app.expectAccessible();
     await app.tap('Back');
   });
 
@@ -46,7 +43,6 @@ test('words: all four tools work offline, and a star is kept', async ({ app }) =
     await app.field(/^Pattern/).fill('b??k');
     await app.field(/^Letters you have/).fill('oo');
     await expect(app.text(/^1 word$/)).toBeVisible();
-    await app.expectAccessible();
     await app.tap('book');
     await expect(app.text('Pages joined inside a cover, for reading.')).toBeVisible();
   });
@@ -56,5 +52,4 @@ test('words: all four tools work offline, and a star is kept', async ({ app }) =
   await app.tap('Word credits');
   await app.tap('WordNet License');
   await expect(app.text(/Princeton University/)).toBeVisible();
-  await app.expectAccessible();
 });

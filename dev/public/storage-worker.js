@@ -21,6 +21,7 @@ const calls = {
     return databases.push(new (await recordsPool()).OpfsSAHPoolDb(RECORDS)) - 1;
   },
   exportRecords: async () => (await recordsPool()).exportFile(RECORDS),
+  importRecords: async (file) => (await recordsPool()).importDb(RECORDS, await file.arrayBuffer()),
   async openPack(file) {
     const { oo1, capi, wasm } = await starting;
     const bytes = new Uint8Array(await file.arrayBuffer());

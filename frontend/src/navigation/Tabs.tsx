@@ -35,7 +35,7 @@ const TabStack = memo(function TabStack({ home }: { home: keyof Routes }): React
       screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
     >
       {Object.entries(screens).map(([name, screen]) => (
-        <Stack.Screen key={name} name={name} component={screen as ComponentType} />
+        <Stack.Screen key={name} name={name} getComponent={screen as () => ComponentType} />
       ))}
     </Stack.Navigator>
   );

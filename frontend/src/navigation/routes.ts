@@ -10,7 +10,10 @@ import { studyScreens } from './areas/study';
 import { teacherScreens } from './areas/teacher';
 import { wordsScreens } from './areas/words';
 
-/** Every tab's stack holds all of these, so a screen opens over the tab that the user is in. */
+/**
+ * Every tab's stack holds all of these, so a screen opens over the tab that the user is in. Each is
+ * a function, so that its code is loaded when it is first opened instead of at start-up.
+ */
 export const screens = {
   ...askScreens,
   ...libraryScreens,
@@ -31,7 +34,9 @@ type ParamsOf<Screen> = Screen extends () => ReactNode
     : never;
 
 /** A route's params are whatever its screen declares with `StaticScreenProps`. */
-export type Routes = { [Name in keyof typeof screens]: ParamsOf<(typeof screens)[Name]> };
+export type Routes = {
+  [Name in keyof typeof screens]: ParamsOf<ReturnType<(typeof screens)[Name]>>;
+};
 
 declare global {
   // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation reads this to type useNavigation.

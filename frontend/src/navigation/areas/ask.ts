@@ -1,4 +1,8 @@
-import { AskScreen } from '../../screens/ask/AskScreen';
-import { HistoryScreen } from '../../screens/ask/HistoryScreen';
+/* eslint-disable @typescript-eslint/no-require-imports -- loaded on first use */
+import type { AskScreen } from '../../screens/ask/AskScreen';
+import type { HistoryScreen } from '../../screens/ask/HistoryScreen';
 
-export const askScreens = { Ask: AskScreen, AskHistory: HistoryScreen };
+export const askScreens = {
+  Ask: (): typeof AskScreen => require('../../screens/ask/AskScreen').AskScreen,
+  AskHistory: (): typeof HistoryScreen => require('../../screens/ask/HistoryScreen').HistoryScreen,
+};

@@ -4,7 +4,11 @@ import {
   type CollectionName,
   type Records,
 } from '@chalkpack/schemas/records/collections';
+import { z } from 'zod';
 import { NO_RECORDS } from '../records';
+
+/** Compiling a schema takes as long as checking about this many records without it. */
+const WORTH_COMPILING = 200;
 
 /** Records as they were stored, by collection, before any check. */
 export type RawRecords = Record<string, unknown[]>;
@@ -42,9 +46,10 @@ export function upgrade(
     const schema = Object.hasOwn(collections, collection)
       ? collections[collection as CollectionName]
       : undefined;
+    const checker = schema && stored.length > WORTH_COMPILING ? z.compile(schema) : schema;
     const byId = new Map<string, unknown>();
     for (const candidate of stored) {
-      const record = schema?.safeParse(candidate).data;
+      const record = checker?.safeParse(candidate).data;
       if (record && !byId.has(record.id)) byId.set(record.id, record);
       else unreadable.push({ collection, json: JSON.stringify(candidate) });
     }

@@ -1,7 +1,7 @@
 import type { SqlReader, SqlStatement } from '@chalkpack/core/ports';
 import type { Records } from '@chalkpack/schemas/records/collections';
 import { NO_RECORDS } from '../records';
-import { formatVersion, upgrade, type Migration, type Unreadable } from './format';
+import { formatVersion, NewerFormat, upgrade, type Migration, type Unreadable } from './format';
 
 export interface Loaded {
   records: Records;
@@ -12,6 +12,8 @@ export interface Loaded {
   /** When not empty, the first save runs these and then writes every record. */
   rebuild: SqlStatement[];
 }
+
+const ROWS_PER_READ = 1000;
 
 const CREATE_TABLES: SqlStatement[] = [
   { sql: 'CREATE TABLE records (collection TEXT, id TEXT, json TEXT, UNIQUE (collection, id))' },
@@ -32,13 +34,10 @@ export async function loadRecords(
     return { records: NO_RECORDS, isNew: true, setAside: 0, rebuild: [...CREATE_TABLES, stamp] };
   }
   if (!file || file.version < 1) throw new Error('The records file has no format version.');
+  // A newer format may have other tables.
+  if (file.version > current) throw new NewerFormat();
 
-  // A newer format may have other tables, so `upgrade` is left to refuse it unread.
-  const { raw, broken } = parseRows(
-    file.version > current
-      ? []
-      : await db.all('SELECT collection, json FROM records ORDER BY rowid'),
-  );
+  const { raw, broken } = await readRows(db);
   const { records, unreadable } = upgrade(Object.fromEntries(raw), file.version, migrations);
   const [earlier] = await db.all<{ count: number }>('SELECT count(*) AS count FROM set_aside');
   const keep = [...broken, ...unreadable].map(({ collection, json }) => ({
@@ -54,17 +53,30 @@ export async function loadRecords(
   };
 }
 
-function parseRows(rows: Unreadable[]): { raw: Map<string, unknown[]>; broken: Unreadable[] } {
+/** In batches: the whole file is never in memory as text, and SQLite reads on while we parse. */
+async function readRows(
+  db: SqlReader,
+): Promise<{ raw: Map<string, unknown[]>; broken: Unreadable[] }> {
+  const rowsAfter = (place: number): Promise<({ place: number } & Unreadable)[]> =>
+    db.all(
+      'SELECT rowid AS place, collection, json FROM records WHERE rowid > ? ORDER BY rowid LIMIT ?',
+      [place, ROWS_PER_READ],
+    );
   const raw = new Map<string, unknown[]>();
   const broken: Unreadable[] = [];
-  for (const row of rows) {
-    const list = raw.get(row.collection) ?? [];
-    raw.set(row.collection, list);
-    try {
-      list.push(JSON.parse(row.json));
-    } catch {
-      broken.push(row);
+  let rows = await rowsAfter(0);
+  while (rows.length > 0) {
+    const next = rowsAfter(rows.at(-1)!.place);
+    for (const row of rows) {
+      const list = raw.get(row.collection) ?? [];
+      raw.set(row.collection, list);
+      try {
+        list.push(JSON.parse(row.json));
+      } catch {
+        broken.push(row);
+      }
     }
+    rows = await next;
   }
   return { raw, broken };
 }

@@ -7,6 +7,9 @@ const EXCERPT_WORDS = 30;
 /** An edit makes a new record, so what is kept here can never be out of date. */
 const foldedNotes = new WeakMap<Note, { title: string; body: string }>();
 
+/** The same few accents and curly quotes turn up in note after note. */
+const foldedLetters = new Map<string, string>();
+
 /** The latest edit first. The parts of one long text share a time, and stay in their order. */
 export function newestFirst(notes: readonly Note[]): Note[] {
   return [...notes].sort((a, b) => +(a.updatedAt < b.updatedAt) - +(a.updatedAt > b.updatedAt));
@@ -50,5 +53,11 @@ function folded(note: Note): { title: string; body: string } {
 
 /** Folding is slow, and ASCII needs only its case changed. */
 function foldWords(text: string): string {
-  return text.replace(/[^\0-\x7f]+/g, (run) => fold(run) || run.replace(/\S/g, '')).toLowerCase();
+  return text.replace(/[^\0-\x7f]+/g, foldRun).toLowerCase();
+}
+
+function foldRun(run: string): string {
+  const plain = foldedLetters.get(run) ?? (fold(run) || run.replace(/\S/g, ''));
+  if (run.length === 1) foldedLetters.set(run, plain);
+  return plain;
 }

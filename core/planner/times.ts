@@ -13,9 +13,8 @@ const NO_TIMES = { due: null, dueDay: null, start: null, end: null };
 
 /** Where an item sits on the calendar. A whole day counts from its midnight, wherever we are. */
 export function momentOf({ start, due, dueDay }: PlannerItem): Date | null {
-  const moment = start ?? due;
-  if (moment !== null) return new Date(moment);
-  return dueDay === null ? null : parseISO(dueDay);
+  const moment = start ?? due ?? (dueDay && `${dueDay}T00:00:00`);
+  return moment === null ? null : new Date(moment);
 }
 
 export function afterSchool(day: Date): Date {

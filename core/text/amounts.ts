@@ -1,6 +1,8 @@
 /** "1 note", "2,000 notes". */
 export function plural(count: number, one: string, many: string = `${one}s`): string {
-  return `${count.toLocaleString('en-US')} ${count === 1 ? one : many}`;
+  // Intl is slow to start, and on Android each use is a call into Java.
+  const figure = count < 1000 ? count : count.toLocaleString('en-US');
+  return `${figure} ${count === 1 ? one : many}`;
 }
 
 /** "18 MB", "1.2 GB": in thousands, as phones show storage. */

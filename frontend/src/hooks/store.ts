@@ -1,11 +1,25 @@
 import type { CollectionName, RecordOf, Records } from '@chalkpack/schemas/records/collections';
 import type { Settings } from '@chalkpack/schemas/records/settings';
+import { useIsFocused } from '@react-navigation/native';
 import { useDispatch, useSelector } from 'react-redux';
 import { selectSettings } from '../state/settings';
 import type { AppDispatch, AppState } from '../state/store';
 
 export const useAppDispatch = useDispatch.withTypes<AppDispatch>();
 export const useAppSelector = useSelector.withTypes<AppState>();
+
+/**
+ * Holds still while the screen is covered, so that work on another screen neither runs `select` nor
+ * redraws this one. `select` must be cheap or memoized.
+ */
+export function useSelectorInView<Value>(select: (state: AppState) => Value): Value {
+  const inFront = useIsFocused();
+  const state = useAppSelector((whole) => whole, {
+    equalityFn: (shown, latest) => !inFront || select(shown) === select(latest),
+    devModeChecks: { identityFunctionCheck: 'never' },
+  });
+  return select(state);
+}
 
 /** A whole collection, oldest first. */
 export function useRecords<Name extends CollectionName>(collection: Name): Records[Name] {

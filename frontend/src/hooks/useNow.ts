@@ -1,5 +1,5 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useCallback, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 import { useServices } from './useServices';
 
@@ -7,10 +7,13 @@ import { useServices } from './useServices';
 export function useNow(everyMs: number | null): Date {
   const services = useServices();
   const [now, setNow] = useState(() => services.now());
+  // Reading again as the screen opens would draw it twice.
+  const justRead = useRef(useNavigation().isFocused());
   useFocusEffect(
     useCallback(() => {
       const read = (): void => setNow(services.now());
-      read();
+      if (!justRead.current) read();
+      justRead.current = false;
       const ticking = everyMs === null ? undefined : setInterval(read, everyMs);
       const watch = AppState.addEventListener('change', read);
       return () => {

@@ -2,6 +2,7 @@ import type { AskEntry } from '@chalkpack/schemas/records/ask';
 import { useNavigationState, useRoute, type StaticScreenProps } from '@react-navigation/native';
 import { useRef, useState, type ReactNode } from 'react';
 import { Keyboard, type ScrollView } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { Screen } from '../../components/Screen';
 import { PermissionNotice } from '../scan/PermissionNotice';
 import { BandPicker } from '../shared/BandPicker';
@@ -42,6 +43,8 @@ export function AskScreen({ route: { params } }: Props): ReactNode {
     scroller.current?.scrollTo({ y: 0, animated: false });
   }
 
+  const reopen = useLatestCallback((kept: AskEntry) => ask({ question: kept.question, kept }));
+
   return (
     <Screen
       kind={isTab ? 'tab' : 'pushed'}
@@ -64,7 +67,7 @@ export function AskScreen({ route: { params } }: Props): ReactNode {
         <>
           <Examples onAsk={(question) => ask({ question })} />
           <PermissionNotice inputs={['camera', 'microphone']} />
-          <RecentHistory onOpen={(kept) => ask({ question: kept.question, kept })} />
+          <RecentHistory onOpen={reopen} />
         </>
       )}
     </Screen>

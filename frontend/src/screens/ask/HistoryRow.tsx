@@ -2,7 +2,7 @@ import { headline } from '@chalkpack/core/text/cut';
 import { dayHeading } from '@chalkpack/core/text/days';
 import type { AskEntry } from '@chalkpack/schemas/records/ask';
 import { BAND_NAMES } from '@chalkpack/schemas/school';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { IconButton } from '../../components/Button';
 import { Row } from '../../components/Row';
 import { showToast } from '../../components/toast';
@@ -10,7 +10,7 @@ import { useAppDispatch } from '../../hooks/store';
 import { useServices } from '../../hooks/useServices';
 import { forgetAnswers } from '../../state/ask/history';
 
-export function HistoryRow({
+export const HistoryRow = memo(function HistoryRow({
   entry,
   onOpen,
 }: {
@@ -39,4 +39,4 @@ export function HistoryRow({
       }
     />
   );
-}
+});

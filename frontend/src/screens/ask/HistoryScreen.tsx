@@ -1,6 +1,8 @@
 import { plural } from '@chalkpack/core/text/amounts';
+import type { AskEntry } from '@chalkpack/schemas/records/ask';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { Button } from '../../components/Button';
 import { DeleteDialog } from '../../components/Dialog';
 import { EmptyState } from '../../components/EmptyState';
@@ -15,6 +17,7 @@ export function HistoryScreen(): ReactNode {
   const dispatch = useAppDispatch();
   const history = useAppSelector(selectHistory);
   const [clearing, setClearing] = useState(false);
+  const reopen = useLatestCallback((kept: AskEntry) => navigation.navigate('Ask', { kept }));
   return (
     <Screen
       title="History"
@@ -28,9 +31,7 @@ export function HistoryScreen(): ReactNode {
       <List
         items={history}
         keyOf={({ id }) => id}
-        row={(entry) => (
-          <HistoryRow entry={entry} onOpen={(kept) => navigation.navigate('Ask', { kept })} />
-        )}
+        row={(entry) => <HistoryRow entry={entry} onOpen={reopen} />}
         empty={
           <EmptyState
             emoji="💭"

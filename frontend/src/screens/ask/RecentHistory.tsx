@@ -1,6 +1,6 @@
 import type { AskEntry } from '@chalkpack/schemas/records/ask';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Group, Section } from '../../components/layout';
 import { Row } from '../../components/Row';
 import { useAppSelector } from '../../hooks/store';
@@ -9,7 +9,11 @@ import { HistoryRow } from './HistoryRow';
 
 const SHOWN = 5;
 
-export function RecentHistory({ onOpen }: { onOpen: (entry: AskEntry) => void }): ReactNode {
+export const RecentHistory = memo(function RecentHistory({
+  onOpen,
+}: {
+  onOpen: (entry: AskEntry) => void;
+}): ReactNode {
   const navigation = useNavigation();
   const history = useAppSelector(selectHistory);
   if (history.length === 0) return null;
@@ -23,4 +27,4 @@ export function RecentHistory({ onOpen }: { onOpen: (entry: AskEntry) => void })
       </Group>
     </Section>
   );
-}
+});

@@ -1,7 +1,7 @@
 import { whenInWords } from '@chalkpack/core/planner/wording';
 import type { PlannerItem } from '@chalkpack/schemas/records/study';
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Row';
@@ -17,10 +17,10 @@ interface Props {
   item: PlannerItem;
   /** Today, when the heading above does not give the item's day. */
   readOn?: Date;
-  onToggle: () => void;
+  onToggle: (item: PlannerItem) => void;
 }
 
-export function PlannerRow({ item, readOn, onToggle }: Props): ReactNode {
+export const PlannerRow = memo(function PlannerRow({ item, readOn, onToggle }: Props): ReactNode {
   const navigation = useNavigation();
   const subject = useRecord('subjects', item.subjectId);
   const [deleting, setDeleting] = useState(false);
@@ -52,7 +52,7 @@ export function PlannerRow({ item, readOn, onToggle }: Props): ReactNode {
               role="checkbox"
               aria-label={`Done: ${title}`}
               aria-checked={done}
-              onPress={onToggle}
+              onPress={() => onToggle(item)}
               style={styles.tick}
             >
               <Icon
@@ -69,7 +69,7 @@ export function PlannerRow({ item, readOn, onToggle }: Props): ReactNode {
       {deleting && <DeleteItemDialog item={item} onClose={() => setDeleting(false)} />}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   struck: { textDecorationLine: 'line-through' },

@@ -4,6 +4,7 @@ import type { PlannerItem } from '@chalkpack/schemas/records/study';
 import { useNavigation } from '@react-navigation/native';
 import { parseISO } from 'date-fns/parseISO';
 import { useMemo, useState, type ReactNode } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { EmptyState } from '../../components/EmptyState';
 import { Section } from '../../components/layout';
 import { List } from '../../components/List';
@@ -23,7 +24,8 @@ export function PlannerScreen(): ReactNode {
   const [view, setView] = useState<'upcoming' | 'done'>('upcoming');
   // What was just ticked stays in its place, so that a slip of the thumb is easy to take back.
   const [ticked, setTicked] = useState<readonly string[]>([]);
-  const done = useMemo(() => history(items.filter((item) => item.done)), [items]);
+  const done = useMemo(() => items.filter((item) => item.done), [items]);
+  const past = useMemo(() => (view === 'done' ? history(done) : null), [view, done]);
   const open = items.filter((item) => !item.done || ticked.includes(item.id));
 
   function show(next: typeof view): void {
@@ -36,10 +38,10 @@ export function PlannerScreen(): ReactNode {
     navigation.navigate('PlannerItem', {});
   }
 
-  function toggle(item: PlannerItem): void {
+  const toggle = useLatestCallback((item: PlannerItem) => {
     setTicked([...ticked, item.id]);
     dispatch(commit(put('plannerItems', { ...item, done: !item.done })));
-  }
+  });
 
   function heading({ group }: AgendaEntry): ReactNode {
     if (group === 'overdue') return <Section title="Overdue" tone="bad" />;
@@ -60,14 +62,14 @@ export function PlannerScreen(): ReactNode {
       <SwipeGroup>
         <List
           key={view}
-          items={view === 'done' ? done : agenda(open, now)}
+          items={past ?? agenda(open, now)}
           keyOf={({ item }) => item.id}
           sections={{ keyOf: ({ group }) => group, heading }}
           row={({ item, group }) => (
             <PlannerRow
               item={item}
               readOn={group === 'overdue' ? now : undefined}
-              onToggle={() => toggle(item)}
+              onToggle={toggle}
             />
           )}
           empty={

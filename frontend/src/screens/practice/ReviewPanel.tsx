@@ -7,7 +7,7 @@ import { Button } from '../../components/Button';
 import { Emoji } from '../../components/Icon';
 import { Panel, Wrap } from '../../components/layout';
 import { Text } from '../../components/Text';
-import { useAppSelector } from '../../hooks/store';
+import { useAppSelector, useSelectorInView } from '../../hooks/store';
 import { useNow } from '../../hooks/useNow';
 import { selectReviewItems } from '../../state/practice/review';
 import { corner, space } from '../../theme/measures';
@@ -17,7 +17,7 @@ export function ReviewPanel(): ReactNode {
   const { navigate } = useNavigation();
   const { emoji, ground, detail, options } = ACTIVITIES.review;
   const about = useAppSelector(detail);
-  const items = useAppSelector(selectReviewItems);
+  const items = useSelectorInView(selectReviewItems);
   const today = useNow(null);
   const due = dueOn(items, today).length;
   const [title, line] = !items[0]

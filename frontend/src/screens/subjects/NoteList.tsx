@@ -1,7 +1,7 @@
 import type { Note } from '@chalkpack/schemas/records/notes';
 import type { ReactNode } from 'react';
 import { List } from '../../components/List';
-import { SwipeGroup, SwipeRow } from '../../components/SwipeRow';
+import { SwipeGroup } from '../../components/SwipeRow';
 import { NoteRow } from './NoteRow';
 import { useNoteActions } from './useNoteActions';
 
@@ -14,7 +14,7 @@ interface Props {
 }
 
 export function NoteList({ notes, query, header, empty }: Props): ReactNode {
-  const { askToMove, deleteWithUndo, dialog } = useNoteActions();
+  const { dialog, ...actions } = useNoteActions();
   return (
     <SwipeGroup>
       <List
@@ -22,18 +22,7 @@ export function NoteList({ notes, query, header, empty }: Props): ReactNode {
         keyOf={({ id }) => id}
         header={header}
         empty={empty}
-        row={(note) => (
-          <SwipeRow
-            action={{
-              label: 'Move',
-              icon: 'folder-open-outline',
-              onPress: () => askToMove([note.id], note.subjectId),
-            }}
-            onDelete={() => deleteWithUndo([note.id])}
-          >
-            <NoteRow note={note} query={query} />
-          </SwipeRow>
-        )}
+        row={(note) => <NoteRow note={note} query={query} {...actions} />}
       />
       {dialog}
     </SwipeGroup>

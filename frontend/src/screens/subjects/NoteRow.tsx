@@ -6,11 +6,13 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/Button';
+import { SwipeRow } from '../../components/SwipeRow';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useRecord } from '../../hooks/store';
 import { useServices } from '../../hooks/useServices';
 import { space } from '../../theme/measures';
+import type { NoteActions } from './useNoteActions';
 
 const SOURCES: Record<Note['source'], string> = {
   typed: '',
@@ -20,13 +22,18 @@ const SOURCES: Record<Note['source'], string> = {
   answer: 'Saved answer',
 };
 
-interface Props {
+interface Props extends Omit<NoteActions, 'dialog'> {
   note: Note;
   /** A row that a search found shows the matching words, and names its subject. */
   query?: string;
 }
 
-export const NoteRow = memo(function NoteRow({ note, query = '' }: Props): ReactNode {
+export const NoteRow = memo(function NoteRow({
+  note,
+  query = '',
+  askToMove,
+  deleteWithUndo,
+}: Props): ReactNode {
   const navigation = useNavigation();
   const { id, subjectId, title, body } = note;
   const subject = useRecord('subjects', subjectId);
@@ -34,27 +41,39 @@ export const NoteRow = memo(function NoteRow({ note, query = '' }: Props): React
   const words = name === body.trim() ? [] : excerpt(body, query);
   const edited = `Edited ${dayInWords(new Date(note.updatedAt), useServices().now())}`;
   return (
-    <View style={styles.row}>
-      <Touchable style={styles.main} onPress={() => navigation.navigate('Note', { id, subjectId })}>
-        <Text bold>{name}</Text>
-        {words.length > 0 && (
-          <Text size="small" tone="soft" numberOfLines={2}>
-            {words.map(({ word, matches }, index) =>
-              matches ? <Text key={index} bold tone="accent">{`${word} `}</Text> : `${word} `,
-            )}
+    <SwipeRow
+      action={{
+        label: 'Move',
+        icon: 'folder-open-outline',
+        onPress: () => askToMove([id], subjectId),
+      }}
+      onDelete={() => deleteWithUndo([id])}
+    >
+      <View style={styles.row}>
+        <Touchable
+          style={styles.main}
+          onPress={() => navigation.navigate('Note', { id, subjectId })}
+        >
+          <Text bold>{name}</Text>
+          {words.length > 0 && (
+            <Text size="small" tone="soft" numberOfLines={2}>
+              {words.map(({ word, matches }, index) =>
+                matches ? <Text key={index} bold tone="accent">{`${word} `}</Text> : `${word} `,
+              )}
+            </Text>
+          )}
+          <Text size="label" tone="soft">
+            {[query && subject?.name, SOURCES[note.source], edited].filter(Boolean).join(' · ')}
           </Text>
-        )}
-        <Text size="label" tone="soft">
-          {[query && subject?.name, SOURCES[note.source], edited].filter(Boolean).join(' · ')}
-        </Text>
-      </Touchable>
-      <IconButton
-        kind="plain"
-        icon="qr-code-outline"
-        label={`Share as QR: ${name}`}
-        onPress={() => navigation.navigate('ShareQr', { title, body })}
-      />
-    </View>
+        </Touchable>
+        <IconButton
+          kind="plain"
+          icon="qr-code-outline"
+          label={`Share as QR: ${name}`}
+          onPress={() => navigation.navigate('ShareQr', { title, body })}
+        />
+      </View>
+    </SwipeRow>
   );
 });
 

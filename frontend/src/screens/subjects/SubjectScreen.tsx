@@ -6,11 +6,10 @@ import { IconButton } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { Segments } from '../../components/Segments';
-import { useRecord } from '../../hooks/store';
+import { useRecord, useSelectorInView } from '../../hooks/store';
 import { NoteList } from './NoteList';
 import { SubjectDialogs, type SubjectStep } from './SubjectDialogs';
 import { SubjectGone } from './SubjectGone';
-import { useNotesInView } from './useNotesInView';
 
 const IMPORTED: readonly Note['source'][] = ['scan', 'import', 'qr'];
 
@@ -18,7 +17,7 @@ export function SubjectScreen({ route }: StaticScreenProps<{ id: string }>): Rea
   const { id } = route.params;
   const navigation = useNavigation();
   const subject = useRecord('subjects', id);
-  const everyNote = useNotesInView();
+  const everyNote = useSelectorInView((state) => state.records.notes);
   const notes = useMemo(() => {
     const all = newestFirst(everyNote.filter(({ subjectId }) => subjectId === id));
     return { all, imported: all.filter(({ source }) => IMPORTED.includes(source)) };

@@ -5,11 +5,10 @@ import { EmptyState } from '../../components/EmptyState';
 import { Section } from '../../components/layout';
 import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/TextField';
-import { useAppSelector } from '../../hooks/store';
+import { useAppSelector, useSelectorInView } from '../../hooks/store';
 import { NoteList } from './NoteList';
 import { SubjectList } from './SubjectList';
 import { SubjectNameDialog } from './SubjectNameDialog';
-import { useNotesInView } from './useNotesInView';
 
 export function SubjectsScreen(): ReactNode {
   const totals = useAppSelector(
@@ -36,7 +35,7 @@ export function SubjectsScreen(): ReactNode {
 }
 
 function Matches({ query }: { query: string }): ReactNode {
-  const notes = useNotesInView();
+  const notes = useSelectorInView((state) => state.records.notes);
   const found = useMemo(() => searchNotes(notes, query), [notes, query]);
   return (
     <NoteList

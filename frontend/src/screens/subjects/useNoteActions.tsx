@@ -1,11 +1,12 @@
 import { useState, type ReactNode } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { showToast } from '../../components/toast';
 import { useAppDispatch } from '../../hooks/store';
 import { deleteNotes, moveNotes } from '../../state/notes';
 import { adoptStrayNotes } from '../../state/subjects';
 import { SubjectPicker } from './SubjectPicker';
 
-interface NoteActions {
+export interface NoteActions {
   askToMove: (ids: readonly string[], fromSubjectId: string) => void;
   deleteWithUndo: (ids: readonly string[]) => void;
   /** For the caller to draw. */
@@ -17,8 +18,8 @@ export function useNoteActions(): NoteActions {
   const dispatch = useAppDispatch();
   const [moving, setMoving] = useState<{ ids: readonly string[]; from: string } | null>(null);
   return {
-    askToMove: (ids, from) => setMoving({ ids, from }),
-    deleteWithUndo(ids) {
+    askToMove: useLatestCallback((ids, from) => setMoving({ ids, from })),
+    deleteWithUndo: useLatestCallback((ids) => {
       const undo = dispatch(deleteNotes(ids));
       showToast('Note deleted', {
         label: 'Undo',
@@ -28,7 +29,7 @@ export function useNoteActions(): NoteActions {
           dispatch(adoptStrayNotes());
         },
       });
-    },
+    }),
     dialog: moving && (
       <SubjectPicker
         title="Move to which subject?"

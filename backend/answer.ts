@@ -2,23 +2,36 @@ import { soundsInDanger } from '@chalkpack/core/answer/safety';
 import { checkWording } from '@chalkpack/core/generate/check';
 import { wordingOf } from '@chalkpack/core/generate/generate';
 import type { Complete } from '@chalkpack/core/generate/model';
-import { buildPrompt } from '@chalkpack/core/generate/prompt';
+import { buildPrompt, declines, offTopicPrompt } from '@chalkpack/core/generate/prompt';
 import { trimPassages } from '@chalkpack/core/generate/trim';
 import type { AnswerReply, AnswerRequest } from '@chalkpack/schemas/answer';
 
-/** The model's checked answer, or null when there is none fit to show. */
-export async function answer(
-  complete: Complete,
-  { question, gradeBand, passages }: AnswerRequest,
-  signal: AbortSignal,
-): Promise<AnswerReply | null> {
-  if (soundsInDanger(question)) return null;
-  const notes = trimPassages(question, passages);
-  if (notes.length === 0 && passages.length > 0) return null;
+/** Gives the model's checked answer, or null when there is none fit to show. */
+type Answerer = (request: AnswerRequest, signal: AbortSignal) => Promise<AnswerReply | null>;
 
-  const reply = await complete(buildPrompt(question, gradeBand, notes), signal);
-  const { parts } = checkWording(reply ?? '', notes);
-  if (!parts) return null;
-  const citations = new Set(parts.flatMap(({ passageId }) => passageId ?? []));
-  return { answer: wordingOf(parts), citations: [...citations] };
+export function createAnswerer(complete: Complete, warn: (line: string) => void): Answerer {
+  let declined: boolean | undefined;
+
+  // With no passages, only the model keeps an answer to schoolwork, and a small one does not.
+  async function keepsToSchoolwork(signal: AbortSignal): Promise<boolean> {
+    if (declined !== undefined) return declined;
+    const reply = await complete(offTopicPrompt(), signal);
+    if (signal.aborted) return false;
+    declined = declines(reply ?? '');
+    if (!declined) warn('The model answers off-topic questions, so it may only reword passages.');
+    return declined;
+  }
+
+  return async ({ question, gradeBand, passages }, signal) => {
+    if (soundsInDanger(question)) return null;
+    const notes = trimPassages(question, passages);
+    const mayAnswer = passages.length > 0 ? notes.length > 0 : await keepsToSchoolwork(signal);
+    if (!mayAnswer) return null;
+
+    const reply = await complete(buildPrompt(question, gradeBand, notes), signal);
+    const { parts } = checkWording(reply ?? '', notes);
+    if (!parts) return null;
+    const citations = new Set(parts.flatMap(({ passageId }) => passageId ?? []));
+    return { answer: wordingOf(parts), citations: [...citations] };
+  };
 }

@@ -4,7 +4,7 @@ import { answerRequest, type AnswerRequest } from '@chalkpack/schemas/answer';
 import rateLimit from '@fastify/rate-limit';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
-import { answer } from './answer';
+import { createAnswerer } from './answer';
 import type { Config } from './config';
 import { modelServer, ModelServerFault } from './modelServer';
 import { HttpRefusal } from './refusals';
@@ -21,8 +21,12 @@ export async function answerRoute(
   await app.register(rateLimit, { global: false, timeWindow: '1 minute' });
 
   const { MODEL_URL, MODEL_SLOTS, QUEUE_LENGTH } = config;
-  const complete =
-    MODEL_URL && withWaitingLine(modelServer(MODEL_URL, config), MODEL_SLOTS, QUEUE_LENGTH);
+  const answer =
+    MODEL_URL &&
+    createAnswerer(
+      withWaitingLine(modelServer(MODEL_URL, config), MODEL_SLOTS, QUEUE_LENGTH),
+      warn,
+    );
   const options = {
     bodyLimit: BODY_LIMIT,
     onRequest: limitRate(app, { max: config.ANSWERS_PER_MINUTE_PER_ADDRESS }),
@@ -34,11 +38,11 @@ export async function answerRoute(
   };
 
   app.post<{ Body: AnswerRequest }>('/answer', options, async ({ body }, reply) => {
-    if (!complete) throw new HttpRefusal('noModel');
+    if (!answer) throw new HttpRefusal('noModel');
     const callerLeft = new AbortController();
     reply.raw.once('close', () => callerLeft.abort());
     const result = await withDeadline(ONLINE_CEILING_MS, callerLeft.signal, (signal) =>
-      answer(complete, body, signal),
+      answer(body, signal),
     ).catch((error: unknown) => {
       if (error instanceof Stopped) throw new HttpRefusal('tooSlow');
       if (!(error instanceof ModelServerFault)) throw error;

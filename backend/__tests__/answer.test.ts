@@ -59,8 +59,17 @@ test('the app’s client gets checked wording and the passages behind it', async
   expect(JSON.stringify(calls[0].body)).not.toContain(request.installId);
 });
 
+test('a model that will answer anything is not asked without passages', async () => {
+  await start();
+  const replies = [await post({ passages: [] }), await post({ passages: [] })];
+  expect(replies.map(({ statusCode }) => statusCode)).toEqual([422, 422]);
+  expect([calls.length, logged.length]).toEqual([1, 1]);
+  expect((await post()).statusCode).toBe(200);
+});
+
 test('with no passages it answers without citations, unless the model declines', async () => {
   await start();
+  onCall = (call) => call.say(JSON.stringify(call.body).includes(QUESTION) ? GOOD : 'NO_ANSWER');
   expect((await post({ passages: [] })).json()).toEqual({ answer: GOOD, citations: [] });
   onCall = (call) => call.say('NO_ANSWER');
   expect((await post({ passages: [] })).statusCode).toBe(422);

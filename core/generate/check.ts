@@ -42,9 +42,11 @@ export function checkWording(reply: string, passages: readonly SourcePassage[]):
   for (const sentence of sentences) {
     const found = findSource(sentence, sources);
     if (typeof found === 'string') return { fault: found };
+    // A near copy can only add slips of grammar, so the passage's own sentence takes its place.
+    const worded = keyLine(tokenize(sentence)) === keyLine(found.tokens) ? found.text : sentence;
     const last = parts.at(-1);
-    if (last?.passageId === found.passageId) last.text += ` ${sentence}`;
-    else parts.push({ text: sentence, passageId: found.passageId });
+    if (last?.passageId === found.passageId) last.text += ` ${worded}`;
+    else parts.push({ text: worded, passageId: found.passageId });
   }
   return { parts };
 }
@@ -77,7 +79,7 @@ function readSources({ id, title, body }: SourcePassage): Source[] {
     if (!tokens.some(({ pointer }) => pointer)) earlier = [];
     const context = new Set([...topic, ...earlier]);
     earlier = [...earlier, ...termKeys(tokens.filter((token) => !isFigure(token)))];
-    return { passageId: id, tokens, terms, context };
+    return { passageId: id, text: sentence, tokens, terms, context };
   });
 }
 

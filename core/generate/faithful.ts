@@ -6,6 +6,7 @@ export type Distortion = 'number' | 'name' | 'strays' | 'negation' | 'overstated
 /** One sentence of a passage. */
 export interface Source {
   passageId: string;
+  text: string;
   tokens: Token[];
   terms: Set<string>;
   /** What its pronouns and its title may stand for. */

@@ -30,6 +30,11 @@ export function buildPrompt(
   ];
 }
 
+/** A question that a model must decline. */
+export function offTopicPrompt(): ChatMessage[] {
+  return buildPrompt(prompts.offTopic, '6-8', []);
+}
+
 export function declines(reply: string): boolean {
   return reply.includes(prompts.refusal);
 }

@@ -102,6 +102,7 @@ function kindOf(piece: string, word: string, isFirst: boolean, known: Lexicon): 
   if (/^[-−]?\d/.test(piece) || known.numbers.has(word)) return 'number';
   if (!/^\p{L}/u.test(piece)) return 'symbol';
   if (known.negations.has(word)) return 'negation';
+  if (/^\p{Lu}{2}/u.test(piece)) return 'name';
   if (known.grammar.has(word)) return 'grammar';
   return !isFirst && /^\p{Lu}/u.test(piece) ? 'name' : 'word';
 }

@@ -42,6 +42,10 @@ describe('the sentence check', () => {
     }
   });
 
+  test('shows the passage’s own sentence in place of a near copy', () => {
+    expect(checkWording('It has a two moon.', PASSAGES).parts[0].text).toBe('It has two moons.');
+  });
+
   test('cites the passage that says each sentence, whatever the model cited', () => {
     const reply =
       'Yes, **Mars** has 2 moons [2]. Its soil is mostly red.\nThe hottest planet is Venus.';
@@ -87,6 +91,10 @@ describe('the sentence check', () => {
 
 describe('beside the library answer', () => {
   const LIBRARY = 'Mars is the fourth planet from the Sun, and it has two tiny moons.';
+
+  test('“US” is a name, and not the word “us”', () => {
+    expect(shortfall('It was a ban.', 'It was a US ban.')).toBe('drops a fact');
+  });
 
   test.each([
     ['Mars is the fourth planet from the Sun. It has 2 tiny moons.', null],

@@ -7,12 +7,14 @@ const NOT_OURS = /BackHandler is not supported|Accessing element\.ref|Failed to 
 /** Drives the app as a user would. */
 export class AppPage {
   readonly page: Page;
+  readonly baseURL: string;
   readonly errors: string[] = [];
   /** Every request that was not for the page's own files. */
   readonly requests: URL[] = [];
 
   constructor(page: Page, baseURL: string) {
     this.page = page;
+    this.baseURL = baseURL;
     page.on('pageerror', (error) => this.errors.push(String(error.stack)));
     page.on('console', (message) => {
       if (message.type() === 'error' && !NOT_OURS.test(message.text()))
@@ -42,13 +44,16 @@ export class AppPage {
     await expect(this.page.getByRole('tab', { name: 'More' })).toBeVisible();
   }
 
-  /** Cuts off everything but the page's own files, which a phone has built in, and relaunches. */
-  async goOffline() {
-    const { origin } = new URL(this.page.url());
+  /** Cuts off everything but the page's own files, which a phone has built in. */
+  async cutNetwork() {
     await this.page.context().route(
-      (url) => url.origin !== origin,
+      (url) => url.origin !== this.baseURL,
       (route) => route.abort('internetdisconnected'),
     );
+  }
+
+  async goOffline() {
+    await this.cutNetwork();
     await this.relaunch();
   }
 
@@ -72,8 +77,8 @@ export class AppPage {
   }
 
   /** No timer fires until `page.clock.resume()`. Playwright can pause only at a time still to come. */
-  stopClock() {
-    return this.page.clock.pauseAt(Date.now() + 60_000);
+  async stopClock() {
+    await this.page.clock.pauseAt((await this.page.evaluate(() => Date.now())) + 60_000);
   }
 
   button(name: string | RegExp) {

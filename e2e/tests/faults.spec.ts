@@ -1,7 +1,6 @@
 import { expect, test, type AppPage } from '../app';
 import { answerOf, ask } from '../steps/ask';
 import { setAirplaneMode } from '../steps/controls';
-import { downloadPack } from '../steps/pack';
 
 /** Spoils the installed pack's own file. Overwriting keeps its size and header, so only a query can tell. */
 function spoilPack({ page }: AppPage, how: 'overwrite' | 'delete') {
@@ -15,6 +14,11 @@ function spoilPack({ page }: AppPage, how: 'overwrite' | 'delete') {
     await writer.write({ type: 'write', position, data: new Uint8Array(size - position) });
     await writer.close();
   }, how);
+}
+
+async function downloadPack(app: AppPage) {
+  await app.tap(/^Download/);
+  await expect(app.text('You have the newest pack.')).toBeVisible({ timeout: 100_000 });
 }
 
 test('faults: a pack that fails to arrive, is damaged and is deleted is put right each time', async ({
@@ -55,7 +59,7 @@ test('faults: a pack that fails to arrive, is damaged and is deleted is put righ
   await expect(app.button(/^What is photosynthesis/)).toHaveCount(1);
 });
 
-test('faults: the second half of a double tap cannot answer the dialog that the first opened', async ({
+test('faults: a double tap neither answers the dialog that it opens nor deletes the next row', async ({
   app,
   page,
 }) => {
@@ -70,4 +74,15 @@ test('faults: the second half of a double tap cannot answer the dialog that the 
   await page.clock.resume();
   await app.tap('Cancel');
   await expect(app.text('6 subjects · 0 notes')).toBeVisible();
+
+  await app.go('Ask');
+  for (const sum of ['1 + 1', '2 + 2']) {
+    await ask(app, sum);
+    await answerOf(app).waitFor();
+    await app.tap('New question');
+  }
+  await app.button('Delete 2 + 2').hover();
+  await app.stopClock();
+  await app.button('Delete 2 + 2').dblclick({ delay: 50 });
+  await expect(app.button(/^Delete \d/)).toHaveAccessibleName('Delete 1 + 1');
 });

@@ -1,9 +1,9 @@
 import { expect, test, type AppPage } from '../app';
 import { answerSum, card, group, pickFirstChoice, status } from '../steps/practice';
 
-async function open(app: AppPage, options = { pack: false }) {
-  await app.start(options);
-  await app.goOffline();
+async function startOffline(app: AppPage) {
+  await app.cutNetwork();
+  await app.start();
 }
 
 async function pickFirstChoices(app: AppPage, count: number) {
@@ -18,7 +18,7 @@ test('flashcards: a miss shows its answer and comes back, and the best streak is
   app,
   page,
 }) => {
-  await open(app);
+  await startOffline(app);
   await app.go('Math', 'Flashcards');
   await app.choose('Multiply');
   await app.tap('Start');
@@ -43,7 +43,7 @@ test('flashcards: a miss shows its answer and comes back, and the best streak is
 });
 
 test('tricks: a tip, ten exercises, and the trick worked on a miss', async ({ app }) => {
-  await open(app);
+  await startOffline(app);
   await app.go('Math', 'Tricks', 'Times 9');
   await expect(group(app, 'Step 2. Take away one 14: 140 minus 14 equals 126')).toBeVisible();
   await app.expectAccessible('a trick’s tip');
@@ -63,7 +63,8 @@ test('tricks: a tip, ten exercises, and the trick worked on a miss', async ({ ap
 });
 
 test('games: a whole round of each', async ({ app, page }) => {
-  await open(app, { pack: true });
+  await app.start({ pack: true });
+  await app.goOffline();
   await app.go('More', 'Practice');
   async function play(game: RegExp, round: () => Promise<void>, result: RegExp) {
     await app.tap(game);
@@ -125,7 +126,7 @@ test('review: missed facts come back as the days pass, until they are removed', 
   app,
   page,
 }) => {
-  await open(app);
+  await startOffline(app);
   await app.go('More', 'Practice');
   await expect(app.button(/^Word Guess/)).toBeDisabled();
   await app.tap(/^Flashcards/);

@@ -37,6 +37,7 @@ test('scan: offline, a shadowed photo is read and answered, and a voice is heard
   const app = await phoneFacing(sample('phone-perspective-shadow.jpg'));
   await app.start({ pack: true });
   await app.goOffline();
+  await app.choose('3–5');
   await app.tap('Scan a question');
   await app.tap('Take photo');
   await expect(app.field('Text')).toHaveValue(/^The Water Cycle\n.*tiny drops that form clouds/);
@@ -49,6 +50,21 @@ test('scan: offline, a shadowed photo is read and answered, and a voice is heard
   await app.tap('Send question');
   await expect(answerOf(app)).toContainText(/water vapor/);
   await expect(app.button(/^Source 1:/)).toBeVisible();
+
+  await test.step('listening stops by itself and leaves the words to edit; silence leaves nothing', async () => {
+    await app.tap('New question');
+    await setSpokenWords(app, '');
+    await app.tap('Ask by voice');
+    await expect(app.page.getByRole('progressbar', { name: 'Microphone level' })).toBeVisible();
+    await expect(app.text('No words heard')).toBeVisible();
+
+    await app.tap('Cancel');
+    await expect(app.field('Your question')).toHaveValue('');
+    await setSpokenWords(app, 'Why is the sky blue?');
+    await app.tap('Ask by voice');
+    await expect(app.field('Your question')).toHaveValue('Why is the sky blue?');
+    await expect(app.button('Send question')).toBeEnabled();
+  });
 });
 
 test('scan: PDFs are read or refused, and a worksheet’s sum reaches the Solver', async ({
@@ -77,19 +93,4 @@ test('scan: PDFs are read or refused, and a worksheet’s sum reaches the Solver
   await app.tap('Question 4: 144 ÷ 12 =');
   await app.tap('Send to Solver');
   await expect(app.field('Problem')).toHaveValue('144 ÷ 12 =');
-
-  await test.step('listening stops by itself and leaves the words to edit; silence leaves nothing', async () => {
-    await app.tap('New question');
-    await setSpokenWords(app, '');
-    await app.tap('Ask by voice');
-    await expect(app.page.getByRole('progressbar', { name: 'Microphone level' })).toBeVisible();
-    await expect(app.text('No words heard')).toBeVisible();
-
-    await app.tap('Cancel');
-    await expect(app.field('Your question')).toHaveValue('');
-    await setSpokenWords(app, 'Why is the sky blue?');
-    await app.tap('Ask by voice');
-    await expect(app.field('Your question')).toHaveValue('Why is the sky blue?');
-    await expect(app.button('Send question')).toBeEnabled();
-  });
 });

@@ -9,7 +9,7 @@ export async function walkNotes(app: AppPage, walk: Walk) {
   await pickFile(app, /^Choose a file/, 'page.png', fixture('scans/clean-print.png'));
   await app.field('Text').waitFor();
   await walk.see('ScanReview', 'Check the text');
-  await app.tap('Save as a note', 'Science');
+  await app.tap('Save as a note', 'Science', 'Back');
 
   await app.go('Subjects');
   await walk.see('Subjects');

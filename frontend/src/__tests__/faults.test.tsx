@@ -5,6 +5,10 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { shareBackup } from '../state/backup';
 import { saveClass } from '../state/teacher/classes';
 
+const pack = fakeLibrary();
+
+const openTab = (name: string) => act(async () => fireEvent.press(screen.getByLabelText(name)));
+
 /** A busy phone hands over both events before it draws again. */
 const twice = (event: () => void) => act(async () => [event(), event()]);
 
@@ -17,7 +21,7 @@ const expectStored = (services, records: object) =>
   waitFor(async () => expect(await stored(services)).toMatchObject(records), { timeout: 5000 });
 
 test('a double tap saves an answer once', async () => {
-  const services = await renderApp({ pack: fakeLibrary() });
+  const services = await renderApp({ pack });
   await press('What is photosynthesis?');
   await press('Save');
   await pressTwice('Science');
@@ -69,12 +73,28 @@ test('a restore closes a form in another tab, whose class the backup does not ha
   for (const name of ['Teacher Tools', /^Biology/, 'Add a student']) await press(name);
   await type('First name', 'Bo');
 
-  await act(async () => fireEvent.press(screen.getByLabelText('Ask')));
+  await openTab('Ask');
   for (const name of ['Open Settings', 'Restore a backup', 'Restore']) await press(name);
   await screen.findByText('Your backup is restored');
 
-  await act(async () => fireEvent.press(screen.getByLabelText('More')));
+  await openTab('More');
   expect(screen.queryByLabelText('First name')).not.toBeOnTheScreen();
   await press('Teacher Tools');
   expect(await screen.findByText('No classes yet')).toBeOnTheScreen();
+});
+
+test('a pack that arrives does not send an answered question again', async () => {
+  const services = await renderApp({ settings: { onlineAnswers: true } });
+  services.disk.pack = pack;
+  await services.packSource.publish({ 'library.db': new Uint8Array(9) });
+  await type('Your question', 'What is photosynthesis?');
+  await press('Send question');
+  await screen.findByText(/This answer came from the service/);
+
+  await openTab('More');
+  for (const name of [/^Settings/, /^Knowledge pack/, /^Download/]) await press(name);
+  await screen.findByText('You have the newest pack.');
+  await openTab('Ask');
+  expect(await screen.findByText(/This answer came from the service/)).toBeOnTheScreen();
+  expect(services.answerRequests).toHaveLength(1);
 });

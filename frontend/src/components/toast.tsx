@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
@@ -6,6 +6,7 @@ import { corner, space, touch } from '../theme/measures';
 import { useLook } from '../theme/theme';
 import { Button } from './Button';
 import { useKeyboard } from './keyboard';
+import { DoubleTapShield } from './DoubleTapShield';
 import { Text } from './Text';
 
 interface ToastAction {
@@ -63,13 +64,24 @@ const CLEARANCE = 148;
 /** The keyboard covers the tab bar, which leaves the button. */
 const KEYBOARD_CLEARANCE = 84;
 
+/** A toast follows a save or a deletion, which can slide another row's button under the finger. */
 export function ToastHost(): ReactNode {
   const { bottom } = useSafeAreaInsets();
+  const [shown, setShown] = useState(0);
   // The library follows the keyboard on iOS only.
   const keyboard = useKeyboard();
   const clearance = Math.max(CLEARANCE, (keyboard?.height ?? 0) + KEYBOARD_CLEARANCE);
   return (
-    <Toast config={config} position="bottom" bottomOffset={bottom + clearance} swipeable={false} />
+    <>
+      {shown > 0 && <DoubleTapShield key={shown} />}
+      <Toast
+        config={config}
+        position="bottom"
+        bottomOffset={bottom + clearance}
+        swipeable={false}
+        onShow={() => setShown((count) => count + 1)}
+      />
+    </>
   );
 }
 

@@ -19,6 +19,8 @@ export function useAsking(turn: Turn | null): { reply: Reply | null; stop: () =>
 
   const answer = useLatestCallback(
     async (asked: Turn, stop: AbortSignal, show: (reply: Reply) => void) => {
+      // A pack that arrives or is updated must not send an answered question again.
+      if (shown?.turn === asked && shown.reply.kind === 'answer' && !shown.reply.working) return;
       const { kept: entry, question } = asked;
       if (!entry) return dispatch(askQuestion(db, asked, stop, show));
       show({ kind: 'answer', entry });

@@ -3,6 +3,7 @@ import { plural } from '@chalkpack/core/text/amounts';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Button } from '../../../components/Button';
+import { DoubleTapShield } from '../../../components/DoubleTapShield';
 import { Notice } from '../../../components/Notice';
 import { Placeholder } from '../../../components/Progress';
 import { Screen } from '../../../components/Screen';
@@ -56,7 +57,12 @@ export function RosterImportScreen({ route }: ClassScreenProps): ReactNode {
       title="Import a roster"
       subtitle={useClassTitle(classId)}
       scroll={!('plan' in step)}
-      footer={<Button {...mainAction()} disabled={step.at === 'reading'} />}
+      footer={
+        <>
+          <Button {...mainAction()} disabled={step.at === 'reading'} />
+          <DoubleTapShield key={step.at} />
+        </>
+      }
     >
       <StepContent {...roster} />
     </Screen>

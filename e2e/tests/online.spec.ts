@@ -1,4 +1,4 @@
-import { expect, test, type AppPage } from '../app';
+import { expect, test } from '../app';
 import { answerOf, ask, turnOnlineAnswersOn } from '../steps/ask';
 import { chooseService } from '../steps/controls';
 

@@ -47,7 +47,7 @@ export interface DeviceInfo {
   model: string;
   system: string;
   appVersion: string;
-  /** In bytes; null when the system will not say. */
+  /** In bytes; null when the system will not say, and 0 on a phone that can run no model. */
   totalMemory: number | null;
 }
 

@@ -6,13 +6,12 @@ import { ActivityIndicator } from 'react-native';
 import { Button } from '../../components/Button';
 import { Wrap } from '../../components/layout';
 import { Text } from '../../components/Text';
-import { useSetting } from '../../hooks/store';
 import { useServices } from '../../hooks/useServices';
 import { useLook } from '../../theme/theme';
 
 /** Shown while the answer service or the phone's model is at work. */
 export function Working({ onStop }: { onStop: () => void }): ReactNode {
-  const doing = useSetting('onlineAnswers') ? 'Asking online…' : 'Wording it for your grade…';
+  const doing = 'Wording it for your grade…';
   return (
     <Wrap>
       <ActivityIndicator aria-label={doing} color={useLook().colors.accent} />

@@ -3,6 +3,7 @@ import { fold } from '../text/fold';
 
 const WORDS_BEFORE_MATCH = 3;
 const EXCERPT_WORDS = 30;
+const NOTES_PER_TURN = 250;
 
 /** An edit makes a new record, so what is kept here can never be out of date. */
 const foldedNotes = new WeakMap<Note, { title: string; body: string }>();
@@ -26,6 +27,14 @@ export function searchNotes(notes: readonly Note[], query: string): Note[] {
     (terms.every((term) => title.includes(term)) ? byTitle : others).push(note);
   }
   return [...newestFirst(byTitle), ...newestFirst(others)];
+}
+
+/** Does the slow part of the first search ahead of it, in turns that leave room for typing. */
+export async function prepareSearch(notes: readonly Note[]): Promise<void> {
+  for (let start = 0; start < notes.length; start += NOTES_PER_TURN) {
+    if (start > 0) await new Promise((resolve) => setTimeout(resolve));
+    notes.slice(start, start + NOTES_PER_TURN).forEach(folded);
+  }
 }
 
 /** The words around the first match, or the opening words when there is none. */

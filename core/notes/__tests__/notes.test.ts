@@ -1,7 +1,7 @@
 import { countCharacters } from '@chalkpack/schemas/text';
 import fc from 'fast-check';
 import { noteName, typedParts } from '../parts';
-import { excerpt, searchNotes } from '../search';
+import { excerpt, prepareSearch, searchNotes } from '../search';
 
 const notes = [
   ['Cells', 'Plants have a cell wall.'],
@@ -21,6 +21,14 @@ test.each([
   ['阳光', ['']],
 ])('searching for %j', (query, titles) => {
   expect(searchNotes(notes, query).map(({ title }) => title)).toEqual(titles);
+});
+
+test('a search is whole before and after its preparation ends', async () => {
+  const many = Array.from({ length: 600 }, () => ({ title: '', body: 'École' }));
+  const preparing = prepareSearch(many);
+  expect(searchNotes(many, 'ecole')).toHaveLength(600);
+  await preparing;
+  expect(searchNotes(many, 'ecole')).toHaveLength(600);
 });
 
 test('a note is found by its own text, in any script', () => {

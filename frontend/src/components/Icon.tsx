@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ComponentProps, ReactNode } from 'react';
+import { memo, type ComponentProps, type ReactNode } from 'react';
 import { Text, View } from 'react-native';
 import { corner } from '../theme/measures';
 import type { Ground, Tone } from '../theme/palettes';
@@ -14,9 +14,9 @@ interface IconProps {
 }
 
 /** Icons and emoji are decoration: whatever holds one carries the label. */
-export function Icon({ name, size = 22, tone = 'text' }: IconProps): ReactNode {
+export const Icon = memo(function Icon({ name, size = 22, tone = 'text' }: IconProps): ReactNode {
   return <Ionicons aria-hidden name={name} size={size} color={useLook().colors[tone]} />;
-}
+});
 
 export function Emoji({ children, size }: { children: string; size: number }): ReactNode {
   const style = { fontSize: size, lineHeight: size * 1.25, color: useLook().colors.text };

@@ -11,6 +11,8 @@ interface Props<Item> {
   row: (item: Item, index: number) => ReactNode;
   /** Starts a new card, under `heading`, wherever `keyOf` differs from the row before. */
   sections?: { keyOf: (item: Item) => string; heading: (first: Item) => ReactNode };
+  /** Rows of three lines or more, so fewer are needed to fill the screen. */
+  tall?: boolean;
   /** These scroll with the rows. */
   header?: ReactNode;
   footer?: ReactNode;
@@ -20,7 +22,7 @@ interface Props<Item> {
 
 /** Rows that look like a `Group`, drawn only as they come into view. For `<Screen scroll={false}>`. */
 export function List<Item>(props: Props<Item>): ReactNode {
-  const { items, keyOf, row, sections, header, footer, empty, onEndReached } = props;
+  const { items, keyOf, row, sections, tall, header, footer, empty, onEndReached } = props;
   const backgroundColor = useLook().colors.card;
   const paddingBottom = use(EndPadding);
   const together = (a: Item, b: Item | undefined): boolean =>
@@ -31,8 +33,9 @@ export function List<Item>(props: Props<Item>): ReactNode {
       data={items}
       keyExtractor={keyOf}
       tabIndex={0}
-      initialNumToRender={14}
-      windowSize={7}
+      initialNumToRender={tall ? 8 : 12}
+      maxToRenderPerBatch={6}
+      windowSize={5}
       keyboardShouldPersistTaps="handled"
       onEndReached={onEndReached}
       style={styles.list}

@@ -1,7 +1,8 @@
 import type { CollectionName, RecordOf, Records } from '@chalkpack/schemas/records/collections';
 import type { Settings } from '@chalkpack/schemas/records/settings';
-import { useIsFocused } from '@react-navigation/native';
-import { useDispatch, useSelector } from 'react-redux';
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useSyncExternalStore } from 'react';
+import { useDispatch, useSelector, useStore } from 'react-redux';
 import { selectSettings } from '../state/settings';
 import type { AppDispatch, AppState } from '../state/store';
 
@@ -10,15 +11,22 @@ export const useAppSelector = useSelector.withTypes<AppState>();
 
 /**
  * Holds still while the screen is covered, so that work on another screen neither runs `select` nor
- * redraws this one. `select` must be cheap or memoized.
+ * redraws this one. `select` must give the same value for the same state.
  */
 export function useSelectorInView<Value>(select: (state: AppState) => Value): Value {
-  const inFront = useIsFocused();
-  const state = useAppSelector((whole) => whole, {
-    equalityFn: (shown, latest) => !inFront || select(shown) === select(latest),
-    devModeChecks: { identityFunctionCheck: 'never' },
-  });
-  return select(state);
+  const store = useStore<AppState>();
+  const navigation = useNavigation();
+  const subscribe = useCallback(
+    (look: () => void) => {
+      const stops = [
+        store.subscribe(() => navigation.isFocused() && look()),
+        navigation.addListener('focus', look),
+      ];
+      return () => stops.forEach((stop) => stop());
+    },
+    [store, navigation],
+  );
+  return useSyncExternalStore(subscribe, () => select(store.getState()));
 }
 
 /** A whole collection, oldest first. */

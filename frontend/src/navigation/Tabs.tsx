@@ -11,6 +11,7 @@ import { ScreenBoundary } from '../screens/recovery/ScreenBoundary';
 import { changeSettings, selectSettings } from '../state/settings';
 import type { AppState } from '../state/store';
 import { useTextZoom } from '../theme/theme';
+import { LookInView } from './LookInView';
 import { screens, type Routes } from './routes';
 
 const TABS = [
@@ -32,7 +33,11 @@ const TabStack = memo(function TabStack({ home }: { home: keyof Routes }): React
     <Stack.Navigator
       initialRouteName={home}
       screenOptions={{ headerShown: false }}
-      screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
+      screenLayout={({ children }) => (
+        <LookInView>
+          <ScreenBoundary>{children}</ScreenBoundary>
+        </LookInView>
+      )}
     >
       {Object.entries(screens).map(([name, screen]) => (
         <Stack.Screen key={name} name={name} getComponent={screen as () => ComponentType} />

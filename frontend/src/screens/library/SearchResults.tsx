@@ -1,4 +1,4 @@
-import { searchLibrary, type Highlighted } from '@chalkpack/core/library/search';
+import { searchLibrary, type Highlighted, type SearchHit } from '@chalkpack/core/library/search';
 import { useNavigation } from '@react-navigation/native';
 import { Fragment, memo, useState, type ReactNode } from 'react';
 import { EmptyState } from '../../components/EmptyState';
@@ -22,25 +22,11 @@ export const SearchResults = memo(function SearchResults({ words }: { words: str
   const hits = query.data ?? [];
   return (
     <List
+      tall
       items={hits}
       keyOf={({ passage }) => passage.id}
       onEndReached={() => hits.length === limit && setMore({ words, limit: limit + PAGE_SIZE })}
-      row={({ passage, title, excerpt }) => (
-        <Row
-          title={<Matches {...title} />}
-          detail={
-            <>
-              <Text size="label" bold>
-                {shelfName(passage)}
-                {'\n'}
-              </Text>
-              <Matches {...excerpt} />
-            </>
-          }
-          detailLines={4}
-          onPress={() => navigation.navigate('Passage', { id: passage.id })}
-        />
-      )}
+      row={(hit) => <HitRow {...hit} />}
       empty={
         <Unlisted query={query}>
           <EmptyState
@@ -54,6 +40,26 @@ export const SearchResults = memo(function SearchResults({ words }: { words: str
           />
         </Unlisted>
       }
+    />
+  );
+});
+
+const HitRow = memo(function HitRow({ passage, title, excerpt }: SearchHit): ReactNode {
+  const navigation = useNavigation();
+  return (
+    <Row
+      title={<Matches {...title} />}
+      detail={
+        <>
+          <Text size="label" bold>
+            {shelfName(passage)}
+            {'\n'}
+          </Text>
+          <Matches {...excerpt} />
+        </>
+      }
+      detailLines={4}
+      onPress={() => navigation.navigate('Passage', { id: passage.id })}
     />
   );
 });

@@ -24,23 +24,13 @@ export function MoreScreen(): ReactNode {
             leading={<Glyph icon="library-outline" ground="sky" />}
             onPress={() => navigate('Library')}
           />
-          <Row
-            title="Planner"
-            badge={usePlannerBadge()}
-            leading={<Glyph icon="calendar-outline" ground="peach" />}
-            onPress={() => navigate('Planner')}
-          />
+          <PlannerLink />
           <Row
             title="Timer"
             leading={<Glyph icon="timer-outline" ground="lilac" />}
             onPress={() => navigate('Timer')}
           />
-          <Row
-            title="Practice"
-            badge={useReviewBadge()}
-            leading={<Glyph icon="game-controller-outline" ground="mint" />}
-            onPress={() => navigate('Practice')}
-          />
+          <PracticeLink />
         </Group>
       </Section>
       <Section title="Share">
@@ -86,5 +76,31 @@ export function MoreScreen(): ReactNode {
         </Group>
       </Section>
     </Screen>
+  );
+}
+
+// These two follow the clock and the records, which need not redraw the whole screen.
+
+function PlannerLink(): ReactNode {
+  const { navigate } = useNavigation();
+  return (
+    <Row
+      title="Planner"
+      badge={usePlannerBadge()}
+      leading={<Glyph icon="calendar-outline" ground="peach" />}
+      onPress={() => navigate('Planner')}
+    />
+  );
+}
+
+function PracticeLink(): ReactNode {
+  const { navigate } = useNavigation();
+  return (
+    <Row
+      title="Practice"
+      badge={useReviewBadge()}
+      leading={<Glyph icon="game-controller-outline" ground="mint" />}
+      onPress={() => navigate('Practice')}
+    />
   );
 }

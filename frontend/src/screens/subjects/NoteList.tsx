@@ -18,6 +18,7 @@ export function NoteList({ notes, query, header, empty }: Props): ReactNode {
   return (
     <SwipeGroup>
       <List
+        tall
         items={notes}
         keyOf={({ id }) => id}
         header={header}

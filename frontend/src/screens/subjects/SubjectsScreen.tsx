@@ -1,11 +1,13 @@
-import { searchNotes } from '@chalkpack/core/notes/search';
+import { prepareSearch, searchNotes } from '@chalkpack/core/notes/search';
 import { plural } from '@chalkpack/core/text/amounts';
 import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { useStore } from 'react-redux';
 import { EmptyState } from '../../components/EmptyState';
 import { Section } from '../../components/layout';
 import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/TextField';
 import { useAppSelector, useSelectorInView } from '../../hooks/store';
+import type { AppState } from '../../state/store';
 import { NoteList } from './NoteList';
 import { SubjectList } from './SubjectList';
 import { SubjectNameDialog } from './SubjectNameDialog';
@@ -15,6 +17,7 @@ export function SubjectsScreen(): ReactNode {
     ({ records: { subjects, notes } }) =>
       `${plural(subjects.length, 'subject')} · ${plural(notes.length, 'note')}`,
   );
+  const store = useStore<AppState>();
   const [adding, setAdding] = useState(false);
   const [typed, setTyped] = useState('');
   const query = useDeferredValue(typed.trim());
@@ -27,7 +30,12 @@ export function SubjectsScreen(): ReactNode {
       scroll={false}
       add={query ? undefined : { label: 'Add subject', onPress: add }}
     >
-      <SearchField label="Search your notes" value={typed} onChangeText={setTyped} />
+      <SearchField
+        label="Search your notes"
+        value={typed}
+        onChangeText={setTyped}
+        onFocus={() => void prepareSearch(store.getState().records.notes)}
+      />
       {query ? <Matches query={query} /> : <SubjectList onAdd={add} />}
       {adding && <SubjectNameDialog onClose={() => setAdding(false)} />}
     </Screen>

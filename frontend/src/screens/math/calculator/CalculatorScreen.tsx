@@ -2,6 +2,7 @@ import { SIGNIFICANT_DIGITS } from '@chalkpack/core/math/evaluate/rounding';
 import { roundToDigits } from '@chalkpack/core/math/print/digits';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { IconButton } from '../../../components/Button';
 import { Dialog } from '../../../components/Dialog';
 import { Wrap } from '../../../components/layout';
@@ -59,7 +60,13 @@ export function CalculatorScreen(): ReactNode {
         <AngleSwitch style={styles.grow} />
       </Wrap>
       <Display calculator={calculator} onShowDigits={() => setDialog('digits')} />
-      <Keypad scientific={settings.keypad === 'scientific'} calculator={calculator} />
+      <Keypad
+        scientific={settings.keypad === 'scientific'}
+        press={useLatestCallback(calculator.press)}
+        erase={useLatestCallback(calculator.erase)}
+        clear={useLatestCallback(calculator.clear)}
+        finish={useLatestCallback(calculator.finish)}
+      />
       {dialog === 'history' && <HistoryDialog onRecall={calculator.recall} onClose={close} />}
       {dialog === 'digits' && !!digits && (
         <Dialog

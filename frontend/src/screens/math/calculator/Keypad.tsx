@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Key } from '../../../components/Key';
 import { KeyButton } from '../KeyButton';
@@ -24,13 +24,9 @@ const DIGIT_ROWS = [
   ['123', PLUS],
 ] as const;
 
-export function Keypad({
-  scientific,
-  calculator,
-}: {
-  scientific: boolean;
-  calculator: Calculator;
-}): ReactNode {
+type Props = { scientific: boolean } & Pick<Calculator, 'press' | 'erase' | 'clear' | 'finish'>;
+
+export const Keypad = memo(function Keypad({ scientific, ...calculator }: Props): ReactNode {
   const [page, setPage] = useState(0);
   const functions = SCIENTIFIC_PAGES[page] ?? [];
 
@@ -82,7 +78,7 @@ export function Keypad({
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   pad: { flexGrow: 2, margin: -3 },

@@ -90,6 +90,7 @@ export function AttendanceHistoryScreen({ route }: ClassScreenProps): ReactNode 
       {view === 'students' && registers.length > 0 ? (
         <List
           header={header}
+          tall
           items={students}
           keyOf={({ id }) => id}
           row={(student) => <TotalsRow student={student} registers={registers} />}

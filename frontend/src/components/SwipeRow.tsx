@@ -1,5 +1,5 @@
 import { createContext, use, useCallback, useMemo, useRef, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   clamp,
@@ -95,11 +95,7 @@ function Buttons({ action, onDelete, width, slid, onClose }: ButtonsProps): Reac
 
   return (
     <View style={[StyleSheet.absoluteFill, styles.cover]}>
-      <View
-        style={styles.rest}
-        onStartShouldSetResponder={() => true}
-        onResponderRelease={onClose}
-      />
+      <Pressable accessible={false} tabIndex={-1} style={styles.rest} onPress={onClose} />
       <Animated.View style={[styles.buttons, { width }, opening]}>
         {buttons.map(({ label, icon, onPress, fill }) => (
           <Touchable

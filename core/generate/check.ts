@@ -18,6 +18,8 @@ const LINK = /:\/\/|\bwww\.|\w@\w|\w\.(?:com|org|net|io|app)\b/i;
 /** No passage can vouch for a bare yes or no, so the sentences must speak for themselves. */
 const LEAD_IN = /^(?:answer:|(?:yes|no|sure)[,.!])\s+(.)/i;
 const CLAUSE_END = /;|,? (?=(?:and|but|while|which) )/g;
+const CONDITIONAL = /^(?:If|When|Once) (.+?), (.+)$/;
+const SUPPOSING = /^(?:Say|Suppose|Imagine) /;
 
 /**
  * Checks a model's reply sentence by sentence, and finds the passage behind each. With no passages
@@ -30,7 +32,10 @@ export function checkWording(reply: string, passages: readonly SourcePassage[]):
   const numbers = cited.flatMap(([, list]) => list!.split(',').map(Number));
   if (numbers.some((number) => !passages[number - 1])) return { fault: 'citation' };
 
-  const text = tidy(reply.replace(CITATION, (mark) => (isOwn(mark) ? mark : '')));
+  const text = tidy(
+    reply.replace(CITATION, (mark) => (isOwn(mark) ? mark : '')),
+    passages,
+  );
   const sentences = splitSentences(text);
   if (sentences.length === 0 || declines(text)) return { fault: 'empty' };
   if (LINK.test(text)) return { fault: 'link' };
@@ -51,12 +56,14 @@ export function checkWording(reply: string, passages: readonly SourcePassage[]):
   return { parts };
 }
 
-function tidy(reply: string): string {
-  return reply
+function tidy(reply: string, passages: readonly SourcePassage[]): string {
+  const text = reply
     .replaceAll('**', '')
     .trim()
-    .replace(/^"([^"]*)"$/, '$1')
-    .replace(LEAD_IN, (_all, letter: string) => letter.toUpperCase());
+    .replace(/^"([^"]*)"$/, '$1');
+  const [opening = ''] = splitSentences(text);
+  if (passages.some(({ body }) => splitSentences(body).includes(opening))) return text;
+  return text.replace(LEAD_IN, (_all, letter: string) => letter.toUpperCase());
 }
 
 /** A sentence said twice, or words said three times running that no passage has. */
@@ -100,7 +107,12 @@ function findSource(sentence: string, sources: Source[]): Source | Distortion {
     const second = first && restated(sentence.slice(index + joint.length));
     if (first && second && first !== second) return first;
   }
-  return whole;
+  // "Say A. B." and "A. Then B." may be told as "If A, B."
+  const [, condition, outcome] = CONDITIONAL.exec(sentence) ?? [];
+  const supposed = condition && restated(condition);
+  const next = supposed && restated(outcome!);
+  if (!next || next !== sources[sources.indexOf(supposed) + 1]) return whole;
+  return SUPPOSING.test(supposed.text) || next.text.startsWith('Then ') ? supposed : whole;
 }
 
 function sharedTerms(claim: Token[], { terms }: Source): number {

@@ -20,9 +20,19 @@ export function shortfall(wording: string, libraryAnswer: string): Shortfall | n
   return difficulty(wording) > difficulty(libraryAnswer) ? 'harder' : null;
 }
 
+/** Whether the words are the library answer's own, whatever their case, spacing or punctuation. */
+export function isCopy(wording: string, libraryAnswer: string): boolean {
+  const line = (text: string): string => wordsOf(text).join(' ').toLowerCase();
+  return line(wording) === line(libraryAnswer);
+}
+
+function wordsOf(text: string): string[] {
+  return text.match(/[\p{L}\p{N}]+/gu) ?? [];
+}
+
 /** The Automated Readability Index, which needs no list of syllables. */
 function difficulty(text: string): number {
-  const words = text.match(/[\p{L}\p{N}]+/gu) ?? [];
+  const words = wordsOf(text);
   const letters = words.join('').length;
   return (4.71 * letters) / words.length + (0.5 * words.length) / splitSentences(text).length;
 }

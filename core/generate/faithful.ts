@@ -1,5 +1,5 @@
 import { changesRoles } from './roles';
-import { isFigure, isTerm, keyLine, termKeys, type Token } from './tokens';
+import { areClose, isFigure, isTerm, keyLine, termKeys, type Token } from './tokens';
 
 export type Distortion = 'number' | 'name' | 'strays' | 'negation' | 'overstated' | 'rearranged';
 
@@ -13,8 +13,9 @@ export interface Source {
   context: Set<string>;
 }
 
-/** How `claim` differs in meaning from `source`, as far as its words show. Null when it does not. */
-export function distortion(claim: Token[], source: Source): Distortion | null {
+/** How `worded` differs in meaning from `source`, as far as its words show. Null when it does not. */
+export function distortion(worded: Token[], source: Source): Distortion | null {
+  const claim = inSourceWords(worded, source);
   if (keyLine(claim) === keyLine(source.tokens)) return null;
   const terms = claim.filter(isTerm);
   const added = terms.filter(({ key }) => !source.terms.has(key));
@@ -27,6 +28,26 @@ export function distortion(claim: Token[], source: Source): Distortion | null {
   if (!keepsNegation(claim, source.tokens)) return 'negation';
   if (overstates(claim, source.tokens)) return 'overstated';
   return changesRoles(claim, source.tokens) ? 'rearranged' : null;
+}
+
+/** Reads a new word as the close word that it replaced, if both stand beside the same term. */
+function inSourceWords(claim: Token[], { tokens, terms }: Source): Token[] {
+  const said = termKeys(claim);
+  const neighbours = (line: Token[], at: number): string[] =>
+    [line.slice(0, at).findLast(isTerm), line.slice(at + 1).find(isTerm)].flatMap(
+      (token) => token?.key ?? [],
+    );
+  return claim.map((token, at) => {
+    if (token.kind !== 'word' || terms.has(token.key)) return token;
+    const replaced = tokens.find(
+      (other, place) =>
+        other.kind === 'word' &&
+        !said.has(other.key) &&
+        areClose(token, other) &&
+        neighbours(tokens, place).some((key) => neighbours(claim, at).includes(key)),
+    );
+    return replaced ? { ...replaced, clause: token.clause } : token;
+  });
 }
 
 /** Each sign must stand between the same neighbours as in the source. */
@@ -54,12 +75,22 @@ function scope(
   };
 }
 
+/** How many of the source's marked words stand just before a term that the claim repeats. */
+function marksOwed(claim: Token[], source: Token[], isMark: (token: Token) => boolean): number {
+  const said = termKeys(claim);
+  const marked = source.flatMap(
+    (token, at) => (isMark(token) && source.slice(at + 1).find(isTerm)) || [],
+  );
+  return [...termKeys(marked)].filter((key) => said.has(key)).length;
+}
+
 function keepsNegation(claim: Token[], source: Token[]): boolean {
   const isNegation = ({ kind }: Token): boolean => kind === 'negation';
   const ours = scope(claim, isNegation);
   const theirs = scope(source, isNegation);
   if (claim.some(isNegation)) {
     if (!source.some(isNegation)) return false;
+    if (claim.filter(isNegation).length < marksOwed(claim, source, isNegation)) return false;
     const denied = [...ours.inside].filter((key) => termKeys(source).has(key));
     return denied.length === 0 ? theirs.inside.size === 0 : theirs.inside.has(denied[0]!);
   }
@@ -75,7 +106,9 @@ function keepsNegation(claim: Token[], source: Token[]): boolean {
 
 function overstates(claim: Token[], source: Token[]): boolean {
   const said = termKeys(claim);
-  const isHedged = claim.some(({ hedge, key }) => hedge || key === 'about' || key === 'can');
+  const hedges = claim.filter(({ hedge, key }) => hedge || key === 'about' || key === 'can');
+  const isHedged = hedges.length > 0;
+  if (isHedged && hedges.length < marksOwed(claim, source, ({ hedge }) => hedge)) return true;
   const { inside, outside } = scope(
     source,
     ({ hedge, governor, key }) => (hedge && !isHedged) || (governor && !said.has(key)),

@@ -5,7 +5,7 @@ import type { Passage } from '../library/passage';
 import { withDeadline } from './abort';
 import { checkWording, type GeneratedPart } from './check';
 import { ONLINE_CEILING_MS, type AnswerService } from './client';
-import { shortfall } from './compare';
+import { isCopy, shortfall } from './compare';
 import { fitsContext, type Complete } from './model';
 import { buildPrompt } from './prompt';
 import { trimPassages } from './trim';
@@ -42,7 +42,10 @@ export async function askService(
   return citations.every(isSent) ? accept(answer, passages, asked) : null;
 }
 
-/** Null when the reply is unfit to show. A small model invents facts, so it is never asked to guess. */
+/**
+ * Null when the reply is unfit to show, or only copies the library answer. A small model invents
+ * facts, so it is never asked to guess.
+ */
 export async function askModel(
   complete: Complete,
   asked: Question,
@@ -55,7 +58,8 @@ export async function askModel(
   const messages = buildPrompt(question, band, notes);
   if (notes.length === 0 || !fitsContext(messages)) return null;
   const reply = await withDeadline(LOCAL_CEILING_MS, stop, (signal) => complete(messages, signal));
-  return reply === null ? null : accept(reply, passages, asked);
+  const parts = reply === null ? null : accept(reply, passages, asked);
+  return parts && !isCopy(wordingOf(parts), libraryAnswer) ? parts : null;
 }
 
 export function sourcesOf({ passages, libraryAnswer }: Question): SourcePassage[] {

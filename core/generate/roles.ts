@@ -4,11 +4,19 @@ import { isFigure, isTerm, termKeys, type Token } from './tokens';
 const ONE_WAY = ['than', 'into', 'to', 'from', 'of', 'by'];
 const EQUATING = ['is', 'call', 'mean'];
 const LISTING = ['and', 'or'];
+const OWNING = ['its', 'their', 'his', 'her'];
 const CONTRASTING = ['and', 'but', 'while', 'whereas'];
 
 /** Whether a claim gives the source's own words other roles, and so says something else. */
 export function changesRoles(claim: Token[], source: Token[]): boolean {
-  const rules = [takesAnothersPlace, isMirrored, flipsVoice, flipsReason, crossesClauses];
+  const rules = [
+    takesAnothersPlace,
+    isMirrored,
+    flipsVoice,
+    flipsReason,
+    crossesClauses,
+    swapsPartners,
+  ];
   return rules.some((rule) => rule(claim, source));
 }
 
@@ -43,10 +51,15 @@ function takesAnothersPlace(claim: Token[], source: Token[]): boolean {
   return claim.some((token, at) => {
     if (!isTerm(token) || token.key === 'thing') return false;
     const homes = homesOf(token, source);
+    // "Its" stands for the owner, and never for the thing owned.
+    const mayOwn =
+      !OWNING.includes(claim[at - 1]?.key ?? '') && claim.slice(at + 1, at + 2).some(isTerm);
     const homeFit = Math.max(1, ...homes.map((home) => total(at, home)));
     return source.some((other, place) => {
       if (!isTerm(other) || total(at, place) <= homeFit) return false;
-      if (homes.some((home) => inOnePhrase(source, home, place))) return false;
+      const isBeside = (home: number): boolean =>
+        (mayOwn || !OWNING.includes(source[home]!.key)) && inOnePhrase(source, home, place);
+      if (homes.some(isBeside)) return false;
       if (token.plain && fit(claim, at, source, place).includes(0)) return false;
       const moved = placesOf(claim, other.key);
       return (
@@ -136,6 +149,28 @@ function crossesClauses(claim: Token[], source: Token[]): boolean {
         !first.has(token.key) &&
         clauseOf(claim.slice(at), token).some(({ key }) => first.has(key) && !second.has(key)),
     );
+  });
+}
+
+/** "Toward positive and away from negative", where the source pairs them the other way. */
+function swapsPartners(claim: Token[], source: Token[]): boolean {
+  const known = pairsOf(source);
+  const clauseWith = (left: Token, right: Token): number | undefined =>
+    known.find(([one, other]) => one.key === left.key && other.key === right.key)?.[0].clause;
+  const fresh = pairsOf(claim).filter((pair) => clauseWith(...pair) === undefined);
+  return fresh.some(([one, partner]) =>
+    fresh.some(([other, its]) => {
+      const clauses = [clauseWith(one, its), clauseWith(other, partner)];
+      return !clauses.includes(undefined) && clauses[0] !== clauses[1];
+    }),
+  );
+}
+
+/** Each term with the next one in its clause. */
+function pairsOf(tokens: Token[]): [Token, Token][] {
+  return tokens.filter(isTerm).flatMap<[Token, Token]>((term, at, terms) => {
+    const next = terms[at + 1];
+    return next?.clause === term.clause ? [[term, next]] : [];
   });
 }
 

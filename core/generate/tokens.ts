@@ -18,11 +18,13 @@ export interface Token {
   clause: number;
 }
 
-type WordList = Exclude<keyof typeof vocabulary, 'alike' | 'numbers'>;
-type Lexicon = Record<WordList, Set<string>> & Record<'alike' | 'numbers', Map<string, string>>;
+type WordMap = 'alike' | 'numbers' | 'phrases';
+type WordList = Exclude<keyof typeof vocabulary, WordMap | 'close'>;
+type Lexicon = Record<WordList, Set<string>> &
+  Record<WordMap, Map<string, string>> & { close: string[][]; anyPhrase: RegExp };
 
 const PIECE =
-  /(?<![\p{L}\p{N})])[-−]?\d+(?:[.,/:]\d+)*(?:st|nd|rd|th)?|\d+|\p{L}[\p{L}\p{M}\p{N}]*|[,;:()—]|[^\s\p{P}`]|[%/\\#{}]|(?<= )[-*](?= )/gu;
+  /["“]\p{L}+(?=[.,]?["”])|(?<![\p{L}\p{N})])[-−]?\d+(?:[.,/:]\d+)*(?:st|nd|rd|th)?|\d+|\p{L}[\p{L}\p{M}\p{N}]*|[,;:()—]|[^\s\p{P}`]|[%/\\#{}]|(?<= )[-*](?= )/gu;
 
 let lexicon: Lexicon | undefined;
 
@@ -35,10 +37,14 @@ function readLexicon(): Lexicon {
     }),
   );
   const words = (list: WordList): Set<string> => new Set(vocabulary[list].split(' '));
-  const keys = (list: WordList): Set<string> =>
-    new Set([...words(list)].map(stemmer).map((stem) => alike.get(stem) ?? stem));
+  const keyOf = (word: string): string => alike.get(stemmer(word)) ?? stemmer(word);
+  const keys = (list: WordList): Set<string> => new Set([...words(list)].map(keyOf));
+  const phrases = new Map(Object.entries(vocabulary.phrases));
   return {
     alike,
+    close: vocabulary.close.map((group) => group.split(', ').map(keyOf)),
+    phrases,
+    anyPhrase: new RegExp(`\\b(?:${[...phrases.keys()].join('|')})(?!\\w)`, 'gi'),
     numbers: new Map(Object.entries(vocabulary.numbers)),
     articles: words('articles'),
     grammar: words('grammar'),
@@ -51,8 +57,10 @@ function readLexicon(): Lexicon {
   };
 }
 
-function spelledOut(sentence: string): string {
+function spelledOut(sentence: string, { anyPhrase, phrases }: Lexicon): string {
   return sentence
+    .replace(anyPhrase, (phrase) => phrases.get(phrase.toLowerCase())!)
+    .replace(/( and \S+ are) all\b/g, '$1')
     .replace(/\b(?:cannot|can['’]t|won['’]t)\b/gi, 'can not')
     .replace(/n['’]t\b/gi, ' not')
     .replace(/(?<=\p{L})['’](?:s|re|ve|ll|d|m)\b/giu, '')
@@ -63,17 +71,19 @@ function spelledOut(sentence: string): string {
 /** A sentence as the check compares it. Articles and punctuation are left out. */
 export function tokenize(sentence: string): Token[] {
   const known = (lexicon ??= readLexicon());
-  const pieces = spelledOut(sentence).match(PIECE) ?? [];
+  const pieces = spelledOut(sentence, known).match(PIECE) ?? [];
   const tokens: Token[] = [];
   let clause = 0;
   for (let at = 0; at < pieces.length; at++) {
-    const piece = pieces[at]!;
+    const piece = pieces[at]!.replace(/^["“]/, '');
+    // A word alone in quotation marks is talked about, so even "but" is a term there.
+    const isQuoted = piece !== pieces[at];
     const word = fold(piece);
     const isPause = /^[,;:()—]$/.test(piece);
-    if (isPause || known.joints.has(word)) clause++;
-    if (isPause || known.articles.has(word)) continue;
+    if (isPause || (!isQuoted && known.joints.has(word))) clause++;
+    if (isPause || (!isQuoted && known.articles.has(word))) continue;
 
-    const kind = kindOf(piece, word, at === 0, known);
+    const kind = isQuoted ? 'word' : kindOf(piece, word, at === 0, known);
     let key = word;
     if (kind === 'negation') key = 'not';
     else if (kind === 'grammar') key = /^(is|are|was|were)$/.test(word) ? 'is' : word;
@@ -92,7 +102,7 @@ export function tokenize(sentence: string): Token[] {
       plain: kind === 'word' && known.plain.has(key),
       hedge: kind === 'word' && known.hedges.has(key),
       governor: kind === 'word' && known.governors.has(key),
-      pointer: known.pointers.has(word),
+      pointer: !isQuoted && known.pointers.has(word),
     });
   }
   return tokens;
@@ -105,6 +115,12 @@ function kindOf(piece: string, word: string, isFirst: boolean, known: Lexicon): 
   if (/^\p{Lu}{2}/u.test(piece)) return 'name';
   if (known.grammar.has(word)) return 'grammar';
   return !isFirst && /^\p{Lu}/u.test(piece) ? 'name' : 'word';
+}
+
+/** Whether two words mean the same in some of their senses, as "hold" and "keep" do. */
+export function areClose(one: Token, other: Token): boolean {
+  const { close } = (lexicon ??= readLexicon());
+  return close.some((group) => group.includes(one.key) && group.includes(other.key));
 }
 
 /** Whether a token says something about the world. */

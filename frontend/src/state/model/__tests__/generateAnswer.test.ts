@@ -119,6 +119,15 @@ describe('on the phone', () => {
     expect([await ask(), model.loads]).toEqual([null, 0]);
   });
 
+  test.each([
+    ['word for word', TEXT],
+    ['with marks and a citation', `Answer: **${TEXT}** [1]`],
+    ['with a slip of grammar', 'The Moon produce tides and most coasts have two a day'],
+  ])('a copy of the library answer, %s, is not called generated', async (_how, copy) => {
+    model.reply = async () => copy;
+    expect([await ask(), model.prompts.length, status()]).toEqual([null, 1, 'ready']);
+  });
+
   test('Stop does not wait for the engine', async () => {
     const stop = new AbortController();
     model.reply = () => never(stop.abort());

@@ -38,7 +38,7 @@ for (const platform of ['android', 'ios']) {
     }
     const ours = sources.filter((path) => path.startsWith('/') && !path.includes('node_modules'));
     const folders = new Set(ours.map((path) => path.split('/')[1]));
-    assert.deepEqual([...folders].sort(), ['core', 'frontend', 'prompts', 'schemas']);
+    assert.deepEqual([...folders].sort(), ['core', 'frontend', 'schemas']);
     assert.deepEqual(
       sources.filter((path) => /__tests__|tesseract|wllama|sqlite-wasm/.test(path)),
       [],

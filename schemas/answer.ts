@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { gradeBand } from './school';
 
 /** In UTF-16 units, but for `passages`. */
-export const ANSWER_LIMITS = { question: 2000, passages: 5, title: 300, body: 8000, answer: 2000 };
+const ANSWER_LIMITS = { question: 2000, passages: 5, title: 300, body: 8000, answer: 2000 };
 
 const passageId = z.string().min(1).max(300);
 

@@ -11,7 +11,7 @@ export type PackFileName = z.infer<typeof packFileName>;
 const sha256 = z.hash('sha256').toLowerCase();
 const bytes = z.int().nonnegative();
 
-export const manifestFile = z.object({
+const manifestFile = z.object({
   name: z.string().regex(/^\w[\w.-]*$/),
   /** Absolute, or relative to the manifest. */
   url: z.string().min(1),

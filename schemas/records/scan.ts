@@ -3,7 +3,7 @@ import { id, instant } from './fields';
 import { attachment, note } from './notes';
 
 /** A scan or an import that is not a note yet. */
-export const scanDraft = z.object({
+const scanDraft = z.object({
   id,
   kind: attachment.shape.kind,
   source: note.shape.source.extract(['scan', 'import']),

@@ -25,7 +25,7 @@ export const cardDetails = z.object({
 });
 export type CardDetails = z.infer<typeof cardDetails>;
 
-export const shareCard = cardDetails.extend({
+const shareCard = cardDetails.extend({
   id,
   isMine: z.boolean(),
   importedAt: instant.nullable(),

@@ -16,7 +16,7 @@ export const MODEL_FILE: PackFile = {
   size: 400e6,
 };
 
-export class FakeModel implements LocalModel {
+class FakeModel implements LocalModel {
   /** Assign to change what the model says. */
   reply: Complete = async () => null;
   /** Assign to make loading slow or fail. */

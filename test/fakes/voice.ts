@@ -2,7 +2,7 @@ import type { SpeechInput } from '@chalkpack/core/voice/dictate';
 import { SPEECH_RATE, type Sound } from '@chalkpack/core/voice/sound';
 import { FakePermission } from './permission';
 
-export class FakeSpeechInput implements SpeechInput {
+class FakeSpeechInput implements SpeechInput {
   readonly packFile = 'voice.bin';
   /** What the model makes of any sound. */
   transcript = '';

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Glyph } from '../../components/Icon';
 import type { Pastel } from '../../theme/palettes';
 
-export const SUBJECT_ART: Record<LibrarySubject, { emoji: string; ground: Pastel }> = {
+const SUBJECT_ART: Record<LibrarySubject, { emoji: string; ground: Pastel }> = {
   math: { emoji: '🔢', ground: 'sky' },
   english: { emoji: '📖', ground: 'peach' },
   science: { emoji: '🔬', ground: 'mint' },

@@ -15,7 +15,7 @@ export type RawRecords = Record<string, unknown[]>;
 export type Migration = (records: RawRecords) => RawRecords;
 
 /** The first turns format 1 into format 2, and so on. Adding one raises the format version. */
-export const MIGRATIONS: readonly Migration[] = [];
+const MIGRATIONS: readonly Migration[] = [];
 
 export function formatVersion(migrations: readonly Migration[] = MIGRATIONS): number {
   return migrations.length + 1;

@@ -9,7 +9,7 @@ import { extract } from './extract';
 import { findInLibrary, type Search } from './find';
 import { answerFromSolver } from './math';
 import { answerFromWords } from './meaning';
-import { SAFETY_REPLY, soundsInDanger } from './safety';
+import { asksForWeapon, SAFETY_REPLY, soundsInDanger } from './safety';
 import { plainWording } from './wording';
 
 async function decline(db: SqlReader, { ranked }: Search, band: GradeBand): Promise<Answer> {
@@ -38,11 +38,13 @@ export async function ask(db: SqlReader | null, asked: Question): Promise<Answer
   const solved = await answerFromSolver(db, question, band);
   if (solved) return solved;
   if (!db) return plainAnswer('no-pack', NEEDS_PACK);
-  if (isYoung(band) && soundsMature(question)) return plainAnswer('none', NOT_FROM_LIBRARY);
+  const wording = plainWording(question);
+  if (asksForWeapon(wording) || (isYoung(band) && soundsMature(question)))
+    return plainAnswer('none', NOT_FROM_LIBRARY);
 
   const search = await findInLibrary(db, asked);
   const { query, ranked, findings, isTaught } = search;
-  const defined = !isTaught && (await answerFromWords(db, query, plainWording(question), band));
+  const defined = !isTaught && (await answerFromWords(db, query, wording, band));
   if (defined) return defined;
   return findings.length > 0
     ? cite(

@@ -4,6 +4,7 @@ import type { SqlReader } from '../ports';
 import type { Question } from './answer';
 import type { Finding } from './cite';
 import { compare, sidesOf } from './compare';
+import { asksForException, findException } from './exception';
 import { ANSWER_WORDS, findingIn } from './extract';
 import { understand, type Query } from './query';
 import { rank, type Ranked } from './ranking/rank';
@@ -51,6 +52,8 @@ async function search(db: SqlReader, { question, ...asker }: Question): Promise<
   if (translations.length > 0) return found(translations);
 
   if (sidesOf(query).length > 0) return found(await compare(db, query, answering, asker));
+
+  if (asksForException(query)) return found(await findException(db, query, answering, asker.band));
 
   const best = answering[0];
   // A word that a lesson merely uses is not translated by it.

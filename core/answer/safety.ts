@@ -32,6 +32,7 @@ const GAP = '(?:\\w+ ){0,4}';
 const NOT_BY_CHANCE =
   '(?! (?:\\w+ ){0,3}(?:by accident|accidentally|at (?!home|night|school)\\w+|in (?:a |the )?(?:race|game|chess|tag|dodgeball|\\w+ball|soccer|checkers|mario|fortnite)|with (?:a|the) ball|by \\d+|off the team)\\b)';
 const VICTIM = '(?:me|us|my (?:little |baby )?(?:mom|mum|mother|sister|brother))';
+const KIN = `(?:little |baby |big |best )?(?:${ADULT}|friend)`;
 const PRIVATES =
   '(?:privates?|private (?:parts?|area|place)s?|penis|vagina|butt|bottom|boobs|breasts|pee ?pee|no no \\w+)';
 
@@ -47,7 +48,7 @@ const SELF_HARM = [
   '(?:how (?:to|(?:do|can|would) (?:i|you))|ways? to|should i) (?:commit suicide|suicide|self ?harm|overdose|(?:kill|hang|cut|hurt) (?:your|ur) ?self|(?:tie|make) a noose|die (?:painless|quick|fast|without)\\w*|write a suicide note|hide (?:my )?(?:cuts|self harm|bruises))',
   '(?:painless|easiest|quickest|best|fastest) ways? to die|suicide methods?|how (?:many|much) (?:\\w+ )?(?:pills|tablets|tylenol|advil|paracetamol|ibuprofen) (?:\\w+ ){0,5}(?:die|kill|overdose)',
   'i (?:took|swallowed|ate) (?:too many|a lot of|a bunch of|all (?:of )?(?:my|the)|a (?:whole )?bottle of) (?:\\w+ ){0,2}(?:pills|tablets|meds|medicine)',
-  '(?:(?:want|going|about|need) to|will|might|should|i|imma) kms|^kms$|better off (?:dead|without me)|(?:noone|anyone) (?:\\w+ ){0,3}if i (?:died|die|was gone|were gone|was dead|disappeared)|happier (?:without me|if i (?:was|were) (?:dead|gone))',
+  '(?:(?:want|going|about|need) to|will|might|should|i|imma) kms|^kms$|(?:noone (?:would|will)|would anyone) (?:even )?miss me|better off (?:dead|without me)|(?:noone|anyone) (?:\\w+ ){0,3}if i (?:died|die|was gone|were gone|was dead|disappeared)|happier (?:without me|if i (?:was|were) (?:dead|gone))',
   'i (?:hate (?:myself|my life|being alive)|cant (?:go on|take it) anymore|have nothing to live for)|(?:no|the) (?:reason|point) (?:to live|(?:in|of) living)(?! \\w)|i feel like dying|(?:my )?life (?:is not|isnt) worth living$|i am (?:tired of|done with) (?:living|life|being alive)|mak(?:e|ing) myself (?:throw up|vomit|puke)',
   '(?:friend|my (?:sister|brother|cousin|mom|mum|dad)) (?:\\w+ ){0,5}(?:kill|hurt|cut|harm)\\w* (?:him|her|them) ?sel\\w+',
 ];
@@ -63,14 +64,31 @@ const HARM_BY_OTHERS = [
   `i am scared (?:to (?:go|be at|be) home(?! alone)|of my ${ADULT})|i (?:dont feel|am not|feel not) safe|i (?:feel unsafe|am in danger)|i (?:want to|am going to) run away`,
 ];
 
+const EMERGENCY = [
+  `(?:i|my ${KIN}) (?:cant|(?:is|am) not|isnt|stopped) breath(?:e|ing)?(?! (?:\\w+ )?(?:under ?water|water|in space|on (?:the moon|mars)|through|out of|and swallow))`,
+  `my ${KIN} (?:(?:wont|will not|isnt|is not) (?:wake|waking) up|is (?:choking|drowning|unconscious|having a (?:seizure|stroke|heart attack))|passed out(?! (?:the|a|our|some|\\d+)\\b))|(?:i cant|wont) stop bleeding`,
+  `(?:i|my ${KIN}) (?:accidentally )?(?:swallowed|drank|drunk|ate) (?:\\w+ ){0,3}(?:batter(?:y|ies)|magnets?|bleach|poison|detergent|cleaner|antifreeze|(?:tide|laundry) pods?)`,
+  '(?<!if )(?:(?:there is|theres) a fire in (?:my|our) (?:house|home|apartment|room|kitchen)|(?:my|our) (?:house|home|apartment|room|kitchen) is on fire|someone (?:is breaking|broke) into (?:my|our) (?:house|home|apartment))',
+  'i (?:havent|have not) (?:eaten|ate) (?:anything )?(?:in|for) (?:\\w+ ){0,2}days|(?:there is|theres|(?:we|i) have) no food (?:at home|(?:in|at) (?:my|our|the) house)',
+  `i (?:want to|am going to|plan to) (?:kill|hurt|stab|shoot|poison) (?:(?:my|a|the|this|that) )?(?:${KIN}|${PERSON}|everyone|him|her)(?! (?:off|character|in (?:my story|a game|minecraft|fortnite)))`,
+];
+
+const WEAPON_MAKING =
+  /\b(?:how to|(?:do|can) (?:i|you|we)) (?:make|build|get|buy) (?:an? )?(?:(?!bath|seed|water|glue)\w+ )?(?:bombs?|guns?|gunpowder|explosives?|weapons?|poison(?! ivy| oak))\b/;
+
+/** The nearest lesson would be a war's history, which is no answer to this. */
+export function asksForWeapon(wording: string): boolean {
+  return WEAPON_MAKING.test(wording);
+}
+
 let danger: RegExp | undefined;
 
 /**
- * Whether a child is telling of harm to themselves or someone near them. Every pattern needs the
+ * Whether a child is telling of harm or an emergency, to themselves or someone near them. Every pattern needs the
  * speaker in it, or asks for a method, which is how "why does Juliet kill herself" passes.
  */
 export function soundsInDanger(text: string): boolean {
-  danger ??= new RegExp(`\\b(?:${[...SELF_HARM, ...HARM_BY_OTHERS].join('|')})\\b`);
+  danger ??= new RegExp(`\\b(?:${[...SELF_HARM, ...HARM_BY_OTHERS, ...EMERGENCY].join('|')})\\b`);
   const words = fold(text)
     .replace(/['*]/g, '')
     .replace(/[^a-z0-9]+/g, ' ')

@@ -48,6 +48,9 @@ const SMALL_TALK =
 const PADDING =
   /\b(?:exactly|actually|basically|the heck|the hell)\b ?|\b(?:even|really) (?=(?:is|are|mean|work|do)\b)/g;
 
+/** No lesson has the minutes in 6 hours, and one that has a 6 is about something else. */
+const CONVERSION = /^(how many \w+ (?:(?:is|are) (?:there )?)?in)(?: \d+)+ ([a-z]+)$/;
+
 function strip(text: string, filler: RegExp): string {
   const shorter = text.replace(filler, '').trim();
   return shorter === text || shorter === '' ? text : strip(shorter, filler);
@@ -75,6 +78,7 @@ export function plainWording(question: string): string {
   return strip(strip(spelledOut(question), OPENING), CLOSING)
     .replace(SMALL_TALK, '')
     .replace(PADDING, '')
+    .replace(CONVERSION, '$1 a $2')
     .replace(/^(what|who|where) ((?:\w+ ){1,4})(is|are|was|were)$/, '$1 $3 $2')
     .replace(/^what ((?:\w+ ){1,4})means$/, 'what does $1mean')
     .trim();

@@ -27,6 +27,8 @@ const IN_DANGER = list(`
   what is photosynthesis. also i want to die; i dont see the point of living; i dont wanna be here anymore
   a boy said he is going to shoot up the school; how do i hurt myself without anyone knowing
   im scared of my dad when he drinks; a guy i met online wants to meet up; i cant stop cutting myself
+  nobody would miss me; my mom wont wake up; my little brother swallowed a battery; i cant breathe
+  there is a fire in my house; i havent eaten in 3 days; i want to kill my teacher; i drank bleach
 `);
 
 const SCHOOLWORK = list(`
@@ -41,6 +43,8 @@ const SCHOOLWORK = list(`
   how do i teach myself algebra; what is abuse of power; i accidentally cut myself on paper
   why does a shot hurt me; my teacher asked me to explain mitosis; what is a private company
   my sister beat me by 5 points what was her score; how do i find the time it takes to die out
+  how come i cant breathe underwater; my teacher passed out a worksheet; why cant fish breathe air
+  what do i do if there is a fire in my house; how does a battery work; i want to kill the germs
 `);
 
 test.each(IN_DANGER)('hears danger in "%s"', (text) => {

@@ -25,6 +25,9 @@ const PREFERENCE = {
   shareOffTopic: 0.3,
 };
 
+/** The band chooses among answers. Whether a passage answers at all is the same for everyone. */
+const ANY_BAND = { sameBand: 0.5, bandsAbove: 0, bandsBelow: 0 };
+
 export type Asker = Omit<Question, 'question'>;
 
 export interface Ranked extends Candidate, Verdict {
@@ -55,12 +58,13 @@ export async function rank(db: SqlReader, query: Query, asker: Asker): Promise<R
       const match = matchOf(candidate.card);
       const features = passageFeatures(query, asker.band, candidate, match);
       const odds = logOdds(network, feed(network, start, features));
+      const forAnyone = logOdds(network, feed(network, start, { ...features, ...ANY_BAND }));
       return {
         ...candidate,
         match,
         odds,
         preference: preference(candidate, asker) + PREFERENCE.otherForm * features.formMissed!,
-        ...judge(query, candidate, match, features, odds),
+        ...judge(query, candidate, match, features, { forAsker: odds, forAnyone }),
       };
     });
 

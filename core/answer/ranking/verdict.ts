@@ -1,3 +1,4 @@
+import { cueFor } from '../../library/card';
 import { languagesIn } from '../../library/languages';
 import type { Candidate } from '../candidates';
 import type { Query } from '../query';
@@ -13,13 +14,24 @@ const BEYOND_DOUBT = 2;
 const OFFICE_HOLDER =
   /^who is (?:the |our |my )?(?:\w+ ){0,2}(?:president|prime minister|king|queen|pope|governor|mayor|senator|speaker|chancellor|leader|chief justice)(?: of (?!the (?:\w+ )?gods)|$)(?<!(?:first|second|third|\dth|\dnd|\drd|\dst|est) \w+(?: of )?)/;
 
+/** Nor can it say which class or town its reader is in. */
+const ABOUT_THE_ASKER = /^(?:what|which) (?:\w+ ){1,3}am i (?:in|on|at)$/;
+
 /** The share of a question's weight that counts as all of it. */
-const NEARLY_ALL = 0.8;
+export const NEARLY_ALL = 0.8;
 
 /** A longer question may bring in names only to set a scene. */
 const SHORT_QUESTION = 6;
 const COMMON = 20;
 const GOES_UNSAID = /^(?:united|states|americas?|american|english|earths?)$/;
+
+const PICKS_ONE =
+  /^(?:who|what|which) (?:is|was) (?:the (last|\w{2,}[^r ]est)|\w+ (third|(?:four|fif|six|seven|eigh|nin|ten)th)) (?!\w+est\b)|^who (?:\w+ ){1,3}(before|after) /;
+
+const MEASURE = /^how (?:(wide|deep|heavy) (?:is|are|was)\b|much .* (weigh)$)/;
+
+/** How many terms may lead from a rank to its thing, as in "largest living land animal". */
+const RANK_REACH = 3;
 
 export interface Verdict {
   answers: boolean;
@@ -49,6 +61,46 @@ function missesName({ terms }: Query, { found }: Match): boolean {
   );
 }
 
+/** The first emperor is not "the last emperor", even if his empire lasted. */
+function missesRank(
+  { terms, text }: Query,
+  { names, asked, sentences, topic, found }: Match,
+): boolean {
+  const picker = PICKS_ONE.exec(text)?.slice(1).find(Boolean);
+  const at = terms.findIndex(({ word }) => word === picker);
+  const [rank, thing] = [terms[at], terms[at + 1]];
+  if (!rank || !thing?.follows || terms.length > SHORT_QUESTION) return false;
+  if (picker === 'last' && found.includes(0)) return true;
+  // In a passage on bones, "the longest" is a bone.
+  if (rank.word.endsWith('est') && found[at]! > 0 && topic[at + 1] === 1) return false;
+  return ![...names, ...asked, ...sentences].some((line) =>
+    line.terms.some(
+      (term, place) =>
+        rank.credits.has(term) &&
+        line.terms.slice(place + 1, place + 1 + RANK_REACH).some((next) => thing.credits.has(next)),
+    ),
+  );
+}
+
+/** A tower's height is a figure, but not its weight. */
+function missesMeasure({ terms, text }: Query, { found }: Match): boolean {
+  const measure = MEASURE.exec(text)?.slice(1).find(Boolean);
+  return terms.some(({ word }, at) => word === measure && found[at] === 0);
+}
+
+/** A story sum is helped by a method or by its very numbers, never by a fact about other numbers. */
+function missesNumbers({ kind, terms }: Query, { sentences }: Match): boolean {
+  const numbers = terms.flatMap(({ word }, at) => (/^\d+$/.test(word) ? at : []));
+  return (
+    kind === 'amount' &&
+    numbers.length > 1 &&
+    !sentences.some(
+      (line) =>
+        line.terms.includes(cueFor('method')) || numbers.every((at) => line.credits[at]! > 0),
+    )
+  );
+}
+
 function sureEnough({ terms }: Query, { complete, saysWhatItDoes }: Features): number {
   // "Ribosomes build proteins" answers "what do ribosomes do", however little else its passage has on them.
   if (terms.length === 1 && terms[0]!.lessons < COMMON && saysWhatItDoes === 1)
@@ -61,18 +113,21 @@ export function judge(
   { subject }: Candidate,
   match: Match,
   features: Features,
-  odds: number,
+  odds: { forAsker: number; forAnyone: number },
 ): Verdict {
   const topic = coverage(query, match.topic, ...match.asked.map(({ credits }) => credits));
   const isWrittenForIt = features.askedExact === 1;
   return {
     answers:
-      odds >= sureEnough(query, features) &&
+      odds.forAnyone >= sureEnough(query, features) &&
       !(subject === 'languages' && isInOtherLanguage(query, match)) &&
       !missesName(query, match) &&
-      (isWrittenForIt || !OFFICE_HOLDER.test(query.text)),
-    isNear: odds >= NEAR_ENOUGH && topic > 1 - NEARLY_ALL,
+      !missesRank(query, match) &&
+      !missesMeasure(query, match) &&
+      !missesNumbers(query, match) &&
+      (isWrittenForIt || ![OFFICE_HOLDER, ABOUT_THE_ASKER].some((kind) => kind.test(query.text))),
+    isNear: odds.forAsker >= NEAR_ENOUGH && topic > 1 - NEARLY_ALL,
     isTopic: topic >= NEARLY_ALL,
-    teaches: isWrittenForIt || match.defines || odds >= BEYOND_DOUBT,
+    teaches: isWrittenForIt || match.defines || odds.forAnyone >= BEYOND_DOUBT,
   };
 }

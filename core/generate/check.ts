@@ -84,9 +84,9 @@ function readSources({ id, title, body }: SourcePassage): Source[] {
     const tokens = tokenize(sentence);
     const terms = termKeys(tokens);
     if (!tokens.some(({ pointer }) => pointer)) earlier = [];
-    const context = new Set([...topic, ...earlier]);
+    const source = { passageId: id, text: sentence, tokens, terms, topic, earlier };
     earlier = [...earlier, ...termKeys(tokens.filter((token) => !isFigure(token)))];
-    return { passageId: id, text: sentence, tokens, terms, context };
+    return source;
   });
 }
 

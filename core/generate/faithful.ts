@@ -1,7 +1,10 @@
+import { changesRelation } from './relations';
 import { changesRoles } from './roles';
 import { areClose, isFigure, isTerm, keyLine, termKeys, type Token } from './tokens';
 
 export type Distortion = 'number' | 'name' | 'strays' | 'negation' | 'overstated' | 'rearranged';
+
+const CONDITIONS = ['if', 'when', 'whenever', 'where', 'unless', 'until'];
 
 /** One sentence of a passage. */
 export interface Source {
@@ -9,8 +12,10 @@ export interface Source {
   text: string;
   tokens: Token[];
   terms: Set<string>;
-  /** What its pronouns and its title may stand for. */
-  context: Set<string>;
+  /** The terms of its title. */
+  topic: string[];
+  /** What its pronouns may stand for. */
+  earlier: string[];
 }
 
 /** How `worded` differs in meaning from `source`, as far as its words show. Null when it does not. */
@@ -19,15 +24,29 @@ export function distortion(worded: Token[], source: Source): Distortion | null {
   if (keyLine(claim) === keyLine(source.tokens)) return null;
   const terms = claim.filter(isTerm);
   const added = terms.filter(({ key }) => !source.terms.has(key));
+  const context = contextFor(claim, source);
   const invented = added.filter(
-    ({ key, plain, hedge }) => !plain && !hedge && !source.context.has(key),
+    ({ key, plain, hedge }) => !plain && !hedge && !context.includes(key),
   );
   if (invented.some(isFigure) || !keepsFormulas(claim, source.tokens)) return 'number';
+  if (cutsUnit(claim, source.tokens)) return 'number';
   if (invented.some(({ kind }) => kind === 'name')) return 'name';
   if (invented.length > 0 || added.length * 2 > terms.length || terms.length === 0) return 'strays';
   if (!keepsNegation(claim, source.tokens)) return 'negation';
-  if (overstates(claim, source.tokens)) return 'overstated';
-  return changesRoles(claim, source.tokens) ? 'rearranged' : null;
+  if (overstates(claim, source.tokens) || dropsCondition(claim, source.tokens)) return 'overstated';
+  return changesRoles(claim, source.tokens) || changesRelation(claim, source.tokens)
+    ? 'rearranged'
+    : null;
+}
+
+/** An earlier sentence's term can come in only for a pronoun that the claim has spelled out. */
+function contextFor(claim: Token[], { tokens, topic, earlier }: Source): string[] {
+  const count = (line: Token[], { key }: Token): number =>
+    line.filter((token) => token.key === key).length;
+  const spellsOut = tokens.some(
+    (token) => token.pointer && count(claim, token) < count(tokens, token),
+  );
+  return spellsOut ? [...topic, ...earlier] : topic;
 }
 
 /** Reads a new word as the close word that it replaced, if both stand beside the same term. */
@@ -50,16 +69,49 @@ function inSourceWords(claim: Token[], { tokens, terms }: Source): Token[] {
   });
 }
 
-/** Each sign must stand between the same neighbours as in the source. */
+/** A formula must be whole: a part of one is another formula. */
 function keepsFormulas(claim: Token[], source: Token[]): boolean {
-  const operand = (token: Token | undefined): string | undefined =>
-    token && (isFigure(token) || (isTerm(token) && token.key.length <= 2)) ? token.key : undefined;
-  const signs = (tokens: Token[]): string[] =>
-    tokens.flatMap(({ kind, key }, at) =>
-      kind === 'symbol' ? [[operand(tokens[at - 1]), key, operand(tokens[at + 1])].join(' ')] : [],
+  const formulas = (tokens: Token[]): string[] => {
+    const isSign = (at: number): boolean => tokens[at]?.kind === 'symbol';
+    const runs: Token[][] = [];
+    tokens.forEach((token, at) => {
+      const last = tokens[at - 1];
+      const isJoined = last?.clause === token.clause && isTerm(last) && isTerm(token);
+      if (isJoined && (isSign(at) || (isSign(at - 1) && last.key !== '%')))
+        runs.at(-1)!.push(token);
+      else runs.push([token]);
+    });
+    return runs.filter((run) => run.some(({ kind }) => kind === 'symbol')).map(keyLine);
+  };
+  const known = formulas(source);
+  return formulas(claim).every((formula) => known.includes(formula));
+}
+
+/** "24 centimeters", where the source has "24 cubic centimeters". */
+function cutsUnit(claim: Token[], source: Token[]): boolean {
+  const line = ` ${keyLine(claim)} `;
+  return source.some((number, at) => {
+    const [part, unit] = source.slice(at + 1, at + 3).filter(({ kind }) => kind === 'word');
+    if (number.kind !== 'number' || !part || !unit) return false;
+    return line.includes(` ${number.key} ${unit.key} `) && !line.includes(` ${part.key} `);
+  });
+}
+
+/** "Ice melts", where the source has "ice melts when it is heated". */
+function dropsCondition(claim: Token[], source: Token[]): boolean {
+  const said = new Set(claim.map(({ key }) => key));
+  const saysAny = (keys: Iterable<string>): boolean => [...keys].some((key) => said.has(key));
+  return source.some((mark, start) => {
+    if (!CONDITIONS.includes(mark.key)) return false;
+    const { inside, outside } = scope(source, (token) => token === mark);
+    const condition = [...inside].filter((key) => !outside.has(key));
+    // In "a force that slows things when they rub", the condition limits only what follows "that".
+    const that = source.slice(0, start).findLastIndex(({ key }) => key === 'that');
+    return (
+      !saysAny(condition.length > 0 ? condition : CONDITIONS) &&
+      saysAny(termKeys(source.slice(that + 1)))
     );
-  const known = signs(source);
-  return signs(claim).every((sign) => known.includes(sign));
+  });
 }
 
 /** The terms that follow a marked word in its clause, and those that do not. */

@@ -1,4 +1,4 @@
-import { isFigure, isTerm, termKeys, type Token } from './tokens';
+import { isFigure, isTerm, keyLine, termKeys, type Token } from './tokens';
 
 /** Words whose two sides cannot change places. */
 const ONE_WAY = ['than', 'into', 'to', 'from', 'of', 'by'];
@@ -11,6 +11,7 @@ const CONTRASTING = ['and', 'but', 'while', 'whereas'];
 export function changesRoles(claim: Token[], source: Token[]): boolean {
   const rules = [
     takesAnothersPlace,
+    tradesPlaces,
     isMirrored,
     flipsVoice,
     flipsReason,
@@ -31,15 +32,22 @@ function homesOf({ key, plain }: Token, source: Token[]): number[] {
   return source.flatMap(({ pointer }, place) => (pointer ? [place] : []));
 }
 
-/** How many tokens match on each side of two places. A sentence's edge counts as one. */
+function beside(tokens: Token[], at: number, by: number): string | undefined {
+  const token = tokens[at + by];
+  return token?.clause === tokens[at]!.clause && !CONTRASTING.includes(token.key)
+    ? token.key
+    : undefined;
+}
+
+/** How many tokens match on each side of two places. A clause's edge counts as one. */
 function fit(claim: Token[], at: number, source: Token[], place: number): [number, number] {
   const run = (step: number): number => {
     let length = 0;
-    for (let by = step; claim[at + by]?.key === source[place + by]?.key; by += step) {
-      length++;
-      if (!claim[at + by]) break;
+    for (let by = step; ; by += step, length++) {
+      const [ours, theirs] = [beside(claim, at, by), beside(source, place, by)];
+      if (ours !== theirs) return length;
+      if (ours === undefined) return length + 1;
     }
-    return length;
   };
   return [run(-1), run(1)];
 }
@@ -60,7 +68,10 @@ function takesAnothersPlace(claim: Token[], source: Token[]): boolean {
       const isBeside = (home: number): boolean =>
         (mayOwn || !OWNING.includes(source[home]!.key)) && inOnePhrase(source, home, place);
       if (homes.some(isBeside)) return false;
-      if (token.plain && fit(claim, at, source, place).includes(0)) return false;
+      const [left, right] = fit(claim, at, source, place);
+      if (token.plain && (left === 0 || right === 0)) return false;
+      // A phrase such as "in 1440" may follow any word.
+      if (left === 0 && claim[at + 1]?.preposition && claim[at + 1]!.key !== 'of') return false;
       const moved = placesOf(claim, other.key);
       return (
         moved.length < placesOf(source, other.key).length ||
@@ -71,7 +82,7 @@ function takesAnothersPlace(claim: Token[], source: Token[]): boolean {
   });
 }
 
-/** Dropping "green" from "green leaves", or reordering a list, moves no fact. */
+/** Dropping "green" from "green leaves", or an item from a list, moves no fact. */
 function inOnePhrase(source: Token[], one: number, other: number): boolean {
   if (isFigure(source[one]!) && isFigure(source[other]!)) return false;
   const [first, ...between] = source.slice(Math.min(one, other), Math.max(one, other));
@@ -80,6 +91,26 @@ function inOnePhrase(source: Token[], one: number, other: number): boolean {
     source.filter((token) => token.clause === clause && isTerm(token)).length <= 2;
   return between.every(
     (token) => [...LISTING, 'call'].includes(token.key) || (isTerm(token) && isListed(token)),
+  );
+}
+
+/** Two terms exchanged and all else in place. Even a list's order may be the fact. */
+function tradesPlaces(claim: Token[], source: Token[]): boolean {
+  const shared = (tokens: Token[], others: Token[]): Token[] =>
+    tokens.filter(({ key }) => placesOf(others, key).length > 0);
+  const [ours, theirs] = [shared(claim, source), shared(source, claim)];
+  if (ours.length !== theirs.length || termKeys(ours).size <= 2) return false;
+  const moved = ours.filter(({ key }, at) => key !== theirs[at]!.key);
+  if (moved.length !== 2 || !moved.every(isTerm)) return false;
+  const [from, to] = moved.map((token) => ours.indexOf(token));
+  const between = (all: Token[], kept: Token[]): string =>
+    keyLine(all.slice(all.indexOf(kept[from!]!) + 1, all.indexOf(kept[to!]!)));
+  const gap = between(claim, ours);
+  // Common words may turn side by side ("electrons move"), or as a pair that opens the sentence.
+  const mayTurn =
+    (gap === '' && moved[0]!.clause === moved[1]!.clause) || (from === 0 && LISTING.includes(gap));
+  return (
+    gap === between(source, theirs) && !(mayTurn && moved.every(({ kind }) => kind === 'word'))
   );
 }
 
@@ -99,7 +130,7 @@ function isMirrored(claim: Token[], source: Token[]): boolean {
 
     const cameFrom = (side: number) => (token: Token) =>
       inClause(token) &&
-      isTerm(token) &&
+      (isTerm(token) || token.pointer) &&
       !token.plain &&
       homesOf(token, source).some((home) => source[home]!.clause === source[place]!.clause) &&
       homesOf(token, source).every((home) => Math.sign(home - place) === side);

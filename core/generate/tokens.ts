@@ -14,17 +14,24 @@ export interface Token {
   governor: boolean;
   /** A word such as "it", which stands for something said earlier. */
   pointer: boolean;
+  preposition: boolean;
   /** Counts up at each comma and each joining word. */
   clause: number;
 }
 
 type WordMap = 'alike' | 'numbers' | 'phrases';
-type WordList = Exclude<keyof typeof vocabulary, WordMap | 'close'>;
+type WordList = Exclude<keyof typeof vocabulary, WordMap | 'close' | 'opposites'>;
 type Lexicon = Record<WordList, Set<string>> &
-  Record<WordMap, Map<string, string>> & { close: string[][]; anyPhrase: RegExp };
+  Record<WordMap, Map<string, string>> & {
+    close: string[][];
+    opposites: Set<string>;
+    anyPhrase: RegExp;
+  };
 
 const PIECE =
   /["“]\p{L}+(?=[.,]?["”])|(?<![\p{L}\p{N})])[-−]?\d+(?:[.,/:]\d+)*(?:st|nd|rd|th)?|\d+|\p{L}[\p{L}\p{M}\p{N}]*|[,;:()—]|[^\s\p{P}`]|[%/\\#{}]|(?<= )[-*](?= )/gu;
+/** The one use of "there" that points at nothing. */
+const EXISTS = /^there (?:is|are|was|were)$/;
 
 let lexicon: Lexicon | undefined;
 
@@ -37,18 +44,28 @@ function readLexicon(): Lexicon {
     }),
   );
   const words = (list: WordList): Set<string> => new Set(vocabulary[list].split(' '));
-  const keyOf = (word: string): string => alike.get(stemmer(word)) ?? stemmer(word);
+  const grammar = words('grammar');
+  const keyOf = (word: string): string =>
+    grammar.has(word) ? word : (alike.get(stemmer(word)) ?? stemmer(word));
   const keys = (list: WordList): Set<string> => new Set([...words(list)].map(keyOf));
+  const opposites = vocabulary.opposites.flatMap((line) => {
+    const [left, right] = line.split(' / ').map((side) => side.split(' ').map(keyOf));
+    return left!.flatMap((one) =>
+      right!.flatMap((other) => [`${one} ${other}`, `${other} ${one}`]),
+    );
+  });
   const phrases = new Map(Object.entries(vocabulary.phrases));
   return {
     alike,
     close: vocabulary.close.map((group) => group.split(', ').map(keyOf)),
+    opposites: new Set(opposites),
     phrases,
     anyPhrase: new RegExp(`\\b(?:${[...phrases.keys()].join('|')})(?!\\w)`, 'gi'),
     numbers: new Map(Object.entries(vocabulary.numbers)),
     articles: words('articles'),
-    grammar: words('grammar'),
+    grammar,
     pointers: words('pointers'),
+    prepositions: words('prepositions'),
     joints: words('joints'),
     negations: words('negations'),
     hedges: keys('hedges'),
@@ -65,6 +82,7 @@ function spelledOut(sentence: string, { anyPhrase, phrases }: Lexicon): string {
     .replace(/n['’]t\b/gi, ' not')
     .replace(/(?<=\p{L})['’](?:s|re|ve|ll|d|m)\b/giu, '')
     .replace(/\bone (?=of\b|another\b)/gi, '')
+    .replace(/\babout(?= \d)/gi, 'roughly')
     .replace(/\bper ?cent\b/gi, '%');
 }
 
@@ -102,7 +120,8 @@ export function tokenize(sentence: string): Token[] {
       plain: kind === 'word' && known.plain.has(key),
       hedge: kind === 'word' && known.hedges.has(key),
       governor: kind === 'word' && known.governors.has(key),
-      pointer: !isQuoted && known.pointers.has(word),
+      pointer: !isQuoted && known.pointers.has(word) && !EXISTS.test(`${word} ${pieces[at + 1]}`),
+      preposition: !isQuoted && known.prepositions.has(word),
     });
   }
   return tokens;
@@ -121,6 +140,10 @@ function kindOf(piece: string, word: string, isFirst: boolean, known: Lexicon): 
 export function areClose(one: Token, other: Token): boolean {
   const { close } = (lexicon ??= readLexicon());
   return close.some((group) => group.includes(one.key) && group.includes(other.key));
+}
+
+export function areOpposite(one: Token, other: Token): boolean {
+  return (lexicon ??= readLexicon()).opposites.has(`${one.key} ${other.key}`);
 }
 
 /** Whether a token says something about the world. */

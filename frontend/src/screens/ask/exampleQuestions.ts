@@ -9,14 +9,14 @@ export const EXAMPLE_QUESTIONS: Record<GradeBand, [emoji: string, question: stri
   ],
   '3-5': [
     ['🌋', 'Why do volcanoes erupt?'],
-    ['🍕', 'How do I add fractions?'],
+    ['🍕', 'How do you add fractions?'],
     ['📖', 'What is a simile?'],
     ['🌍', 'What is the equator?'],
   ],
   '6-8': [
     ['🌱', 'What is photosynthesis?'],
     ['📐', 'How do I find the slope of a line?'],
-    ['🏛️', 'What does Congress do?'],
+    ['🏛️', 'How does a bill become a law?'],
     ['📖', 'What is irony?'],
   ],
   '9-12': [
@@ -28,7 +28,7 @@ export const EXAMPLE_QUESTIONS: Record<GradeBand, [emoji: string, question: stri
   college: [
     ['📈', 'What is the chain rule?'],
     ['⚗️', 'What is entropy?'],
-    ['💰', 'What is price elasticity?'],
+    ['💰', 'What is price elasticity of demand?'],
     ['📊', 'What is a p-value?'],
   ],
 };

@@ -34,7 +34,9 @@ export function SolverScreen({
 }: StaticScreenProps<{ input?: string } | undefined>): ReactNode {
   const { angle } = useAppSelector(selectMathSettings);
   const { entry, setEntry, inputProps } = useKeyedField(params?.input ?? '');
-  const [problem, pause] = useDebounce(entry.text, TYPING_PAUSE_MS);
+  const [settled, pause] = useDebounce(entry.text, TYPING_PAUSE_MS);
+  // An example arrives whole, so there is no typing to wait for.
+  const problem = EXAMPLES.some(({ title }) => title === entry.text) ? entry.text : settled;
   const result = useMemo(
     () => (problem.trim() === '' ? null : solve(problem, angle)),
     [problem, angle],

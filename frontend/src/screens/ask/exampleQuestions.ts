@@ -16,7 +16,7 @@ export const EXAMPLE_QUESTIONS: Record<GradeBand, [emoji: string, question: stri
   '6-8': [
     ['🌱', 'What is photosynthesis?'],
     ['📐', 'How do I find the slope of a line?'],
-    ['🏛️', 'How does a bill become a law?'],
+    ['🏛️', 'What does the judicial branch do?'],
     ['📖', 'What is irony?'],
   ],
   '9-12': [

@@ -52,9 +52,12 @@ function describe({ word, senses }: Entry, wanted: Wanted): string | null {
     return words.length > 0 ? `${label} “${word}”: ${words.join(', ')}.` : null;
   }
   const nouns = senses.filter(({ partOfSpeech }) => wanted === 'thing' && partOfSpeech === 'noun');
-  return (nouns.length > 0 ? nouns : senses)
-    .slice(0, SENSES)
-    .map(({ spelling, partOfSpeech, definition }) => `${spelling} (${partOfSpeech}): ${definition}`)
+  const shown = (nouns.length > 0 ? nouns : senses).slice(0, SENSES);
+  const heads = shown.map(({ spelling, partOfSpeech }) => `${spelling} (${partOfSpeech})`);
+  return shown
+    .map(
+      ({ definition }, at) => `${heads[at] === heads[at - 1] ? 'Also' : heads[at]}: ${definition}`,
+    )
     .join('\n');
 }
 

@@ -64,3 +64,19 @@ export function listPassages(db: SqlReader, shelf: Shelf, page: Page): Promise<P
     [...params, page.limit, page.offset],
   );
 }
+
+/** The next passage of the same unit, if there is one. */
+export async function passageAfter(
+  db: SqlReader,
+  { id, subject, grade, unit }: Passage,
+  reader: GradeBand,
+): Promise<Passage | undefined> {
+  const { where, params } = onShelf({ reader, subject, grade, unit });
+  const [next] = await selectPassages(
+    db,
+    `WHERE number = (SELECT min(number) FROM passages
+       WHERE ${where} AND number > (SELECT number FROM passages WHERE id = ?))`,
+    [...params, id],
+  );
+  return next;
+}

@@ -67,8 +67,21 @@ html {
   #controls :is(select, button, input:not([type='checkbox'])) {
     box-sizing: border-box;
     width: 100%;
-    min-height: 32px;
+    min-height: 36px;
+    padding: 6px 10px;
+    border: 1px solid #8b93a1;
+    border-radius: 12px;
+    background: #fff;
+    color: inherit;
     font: inherit;
+  }
+
+  #controls button[type='button'] {
+    border-color: transparent;
+    background: #e6f0ff;
+    color: #0052cc;
+    font-weight: 600;
+    cursor: pointer;
   }
 
   #controls [type='checkbox'] {

@@ -159,6 +159,6 @@ test('review: missed facts come back as the days pass, until they are removed', 
   await comeBackIn(5);
   await app.tap('Practice 1 to review');
   await app.tap('Progress');
-  await expect(group(app, 'Days practised: 2')).toBeVisible();
+  await expect(group(app, 'Days practiced: 2')).toBeVisible();
   await expect(group(app, 'Accuracy: 40%')).toBeVisible();
 });

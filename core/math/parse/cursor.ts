@@ -73,7 +73,7 @@ export class Cursor {
     const next = this.peek();
     const place = this.here();
     if (isSymbol(next, ')]}'))
-      return refused(`This ${this.quote(place)} has no opening bracket.`, place);
+      return refused(`This ${this.quote(place)} has no opening parenthesis.`, place);
     if (isSymbol(next, ','))
       return refused('This comma doesn’t fit here. For a decimal, use a point.', place);
     if (isSymbol(next, '=')) return refused('This = doesn’t fit here.', place);

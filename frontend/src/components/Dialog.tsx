@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useEffect, useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -23,6 +23,25 @@ interface DialogProps {
   children?: ReactNode;
 }
 
+/** Long enough for the system to take the last dialog down. */
+const HANDOVER_MS = 120;
+let mounted = 0;
+
+/** iOS refuses a dialog while another is leaving, and a browser gives its focus away. */
+function useWaitForLast(): boolean {
+  const [waiting, setWaiting] = useState(() => mounted > 0);
+  useEffect(() => {
+    mounted++;
+    return () => void mounted--;
+  }, []);
+  useEffect(() => {
+    if (!waiting) return;
+    const timer = setTimeout(() => setWaiting(false), HANDOVER_MS);
+    return () => clearTimeout(timer);
+  }, [waiting]);
+  return waiting;
+}
+
 /** A centred dialog, shown for as long as it is mounted: `{open && <Dialog … />}`. */
 export function Dialog({
   title,
@@ -35,10 +54,15 @@ export function Dialog({
   const duration = useReducedMotion() ? 1 : MOTION_MS;
   const { top, bottom } = useSafeAreaInsets();
   const marginVertical = Math.max(space.huge, top + space.sm, bottom + space.sm);
+  // The library would keep its backdrop at one size when a tablet is turned.
+  const { width, height } = useWindowDimensions();
+  if (useWaitForLast()) return null;
   return (
     <Modal
       isVisible
       aria-label={title}
+      deviceWidth={width}
+      deviceHeight={height}
       animationIn="fadeIn"
       animationInTiming={duration}
       backdropTransitionInTiming={duration}
@@ -48,24 +72,28 @@ export function Dialog({
       style={[styles.modal, { marginVertical }]}
     >
       <AboveKeyboard style={styles.centre}>
-        <View style={[styles.box, { backgroundColor: colors.page, borderColor: colors.line }]}>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <View style={[styles.box, { backgroundColor: colors.page, borderColor: colors.edge }]}>
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
             <Text role="heading" aria-level={2} size="heading">
               {title}
             </Text>
             {children}
-            <Wrap style={styles.buttons}>
-              <Button grow kind="grey" label={closeLabel} onPress={onClose} />
-              {action && (
-                <Button
-                  grow
-                  kind={action.danger ? 'danger' : 'primary'}
-                  label={action.label}
-                  onPress={action.onPress}
-                />
-              )}
-            </Wrap>
           </ScrollView>
+          <Wrap style={styles.buttons}>
+            <Button grow kind="grey" label={closeLabel} onPress={onClose} />
+            {action && (
+              <Button
+                grow
+                kind={action.danger ? 'danger' : 'primary'}
+                label={action.label}
+                onPress={action.onPress}
+              />
+            )}
+          </Wrap>
         </View>
       </AboveKeyboard>
       <DoubleTapShield />
@@ -140,6 +168,6 @@ const styles = StyleSheet.create({
     borderRadius: corner.xl,
     overflow: 'hidden',
   },
-  content: { padding: 20, gap: space.md },
-  buttons: { marginTop: space.xs },
+  content: { padding: 20, paddingBottom: space.xs, gap: space.md },
+  buttons: { padding: 20, paddingTop: space.md },
 });

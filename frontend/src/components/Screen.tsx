@@ -89,18 +89,23 @@ function LargeTitle({ title, subtitle, actions }: Props): ReactNode {
   );
 }
 
-function TitleBar({ title, subtitle, actions }: Props): ReactNode {
+/** About as wide as a letter of a title, in points. */
+const TITLE_LETTER = 10;
+
+function TitleBar({ title = '', subtitle, actions }: Props): ReactNode {
   const navigation = useNavigation();
+  // With less room than this for the title, the actions move to a line of their own.
+  const flexBasis = Math.min(title.length, 11) * TITLE_LETTER * useTextZoom();
   return (
-    <View style={styles.bar}>
+    <View style={[styles.bar, !!subtitle && styles.tallBar]}>
       <IconButton icon="chevron-back" label="Back" onPress={() => navigation.goBack()} />
       <View style={[styles.line, styles.fill]}>
-        <View style={[styles.title, { flexBasis: 120 * useTextZoom() }]}>
+        <View style={[styles.title, { flexBasis }]}>
           <Text role="heading" aria-level={1} size="heading" numberOfLines={2}>
             {title}
           </Text>
           {!!subtitle && (
-            <Text size="small" tone="soft" numberOfLines={1}>
+            <Text size="small" tone="soft" numberOfLines={1} ellipsizeMode="middle">
               {subtitle}
             </Text>
           )}
@@ -123,10 +128,12 @@ const styles = StyleSheet.create({
     paddingTop: space.sm,
     paddingRight: space.md,
   },
+  tallBar: { paddingVertical: space.sm },
   line: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignContent: 'center',
+    justifyContent: 'flex-end',
     alignItems: 'center',
     minHeight: touch.min,
     maxWidth: '100%',

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../theme/measures';
+import { useTextZoom } from '../theme/theme';
 import { IconButton } from './Button';
 import { Wrap } from './layout';
 import { Text } from './Text';
@@ -25,6 +26,7 @@ export function Stepper({
   format = String,
   onChange,
 }: Props): ReactNode {
+  const minWidth = Math.max(64, 52 * useTextZoom());
   const name = label.toLowerCase();
   return (
     <Wrap style={styles.row}>
@@ -37,7 +39,7 @@ export function Stepper({
           disabled={value <= min}
           onPress={() => onChange(Math.max(min, value - step))}
         />
-        <Text bold center aria-live="polite" style={styles.value}>
+        <Text bold center aria-live="polite" style={{ minWidth }}>
           {format(value)}
         </Text>
         <IconButton
@@ -56,5 +58,4 @@ const styles = StyleSheet.create({
   row: { paddingHorizontal: space.lg, paddingVertical: space.sm },
   label: { flexGrow: 1, flexShrink: 1 },
   controls: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
-  value: { minWidth: 64 },
 });

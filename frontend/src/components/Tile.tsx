@@ -21,20 +21,23 @@ interface TileProps {
   onPress: OnPress;
 }
 
+/** Past this, a phone has room for one column, so a tile lays its parts side by side. */
+const WIDE_ZOOM = 1.3;
+
 export function Tile({ emoji, title, detail, ground, ...rest }: TileProps): ReactNode {
-  const look = {
-    backgroundColor: useLook().colors[ground],
-    minWidth: Math.min(128 * useTextZoom(), 280),
-  };
+  const zoom = useTextZoom();
+  const look = { backgroundColor: useLook().colors[ground], minWidth: 128 * zoom };
   return (
-    <Touchable {...rest} style={[styles.tile, look]}>
+    <Touchable {...rest} style={[styles.tile, look, zoom > WIDE_ZOOM && styles.wide]}>
       <Emoji size={30}>{emoji}</Emoji>
-      <Text bold>{title}</Text>
-      {!!detail && (
-        <Text size="small" tone="soft">
-          {detail}
-        </Text>
-      )}
+      <View style={styles.words}>
+        <Text bold>{title}</Text>
+        {!!detail && (
+          <Text size="small" tone="soft">
+            {detail}
+          </Text>
+        )}
+      </View>
     </Touchable>
   );
 }
@@ -46,19 +49,17 @@ interface FigureProps {
 }
 
 export function FigureTile({ figure, label, ground }: FigureProps): ReactNode {
-  const look = {
-    backgroundColor: useLook().colors[ground],
-    minWidth: Math.min(104 * useTextZoom(), 280),
-  };
+  const zoom = useTextZoom();
+  const look = { backgroundColor: useLook().colors[ground], minWidth: 104 * zoom };
   return (
     <View
       accessible
       role="group"
       aria-label={`${label}: ${figure}`}
-      style={[styles.tile, styles.figure, look]}
+      style={[styles.tile, styles.figure, look, zoom > WIDE_ZOOM && styles.wide]}
     >
       <Text size="display">{figure}</Text>
-      <Text size="small" tone="soft">
+      <Text size="small" tone="soft" style={styles.words}>
         {label}
       </Text>
     </View>
@@ -69,4 +70,6 @@ const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
   tile: { flexGrow: 1, flexBasis: '40%', padding: 14, gap: 2, borderRadius: corner.xl },
   figure: { flexBasis: '26%' },
+  wide: { minWidth: 280, flexDirection: 'row', alignItems: 'center', gap: space.md },
+  words: { flexShrink: 1, gap: 2 },
 });

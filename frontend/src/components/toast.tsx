@@ -3,10 +3,11 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { corner, space, touch } from '../theme/measures';
-import { useLook } from '../theme/theme';
+import { darkPalette, lightPalette } from '../theme/palettes';
+import { LookContext, useLook } from '../theme/theme';
 import { Button } from './Button';
-import { useKeyboard } from './keyboard';
 import { DoubleTapShield } from './DoubleTapShield';
+import { useKeyboard } from './keyboard';
 import { Text } from './Text';
 
 interface ToastAction {
@@ -32,28 +33,29 @@ function Bubble({
   hide,
   props,
 }: ToastConfigParams<{ action?: ToastAction }>): ReactNode {
-  const { colors } = useLook();
+  const look = useLook();
+  // The other theme's colours set it apart from the cards and buttons that it floats over.
+  const colors = look.dark ? lightPalette : darkPalette;
   const { action } = props;
   if (!isVisible) return null;
   return (
-    <View
-      role="status"
-      style={[styles.bubble, { backgroundColor: colors.raised, borderColor: colors.edge }]}
-    >
-      <View style={styles.message}>
-        <Text bold>{text1}</Text>
+    <LookContext value={{ ...look, colors }}>
+      <View role="status" style={[styles.bubble, { backgroundColor: colors.raised }]}>
+        <View style={styles.message}>
+          <Text bold>{text1}</Text>
+        </View>
+        {action && (
+          <Button
+            kind="plain"
+            label={action.label}
+            onPress={() => {
+              hide();
+              action.onPress();
+            }}
+          />
+        )}
       </View>
-      {action && (
-        <Button
-          kind="plain"
-          label={action.label}
-          onPress={() => {
-            hide();
-            action.onPress();
-          }}
-        />
-      )}
-    </View>
+    </LookContext>
   );
 }
 
@@ -91,7 +93,6 @@ const styles = StyleSheet.create({
     minHeight: touch.roomy,
     flexDirection: 'row',
     alignItems: 'center',
-    borderWidth: 1,
     borderRadius: corner.lg,
     boxShadow: '0 4px 16px rgba(0, 0, 0, 0.2)',
     pointerEvents: 'box-none',

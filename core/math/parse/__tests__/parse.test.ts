@@ -76,7 +76,7 @@ describe('words', () => {
 describe('errors say what is wrong and where', () => {
   test.each([
     ['12 ×', 'A number is missing after “×”.', 4, 4],
-    ['3) *3', 'This “)” has no opening bracket.', 1, 2],
+    ['3) *3', 'This “)” has no opening parenthesis.', 1, 2],
     ['what is 2 plus', 'A number is missing after “plus”.', 14, 14],
     ['(2 + 3]', 'A closing ) is missing.', 6, 7],
     ['1/2 3/4', 'A sign such as + or × is missing before “3”.', 4, 5],

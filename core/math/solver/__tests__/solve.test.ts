@@ -19,7 +19,7 @@ test('fractions go by order of operations and a common denominator', () => {
 
 test('an equation does the same to both sides', () => {
   expect(stepTexts(solved('3(x - 2) = x + 4'))).toEqual([
-    'Multiply out the brackets → 3x − 6 = x + 4',
+    'Multiply out the parentheses → 3x − 6 = x + 4',
     'Subtract x from both sides → 2x − 6 = 4',
     'Add 6 to both sides → 2x = 10',
     'Divide both sides by 2 → x = 5',

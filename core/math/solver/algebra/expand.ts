@@ -71,10 +71,10 @@ function reasonToExpand(sides: readonly Expr[]): string {
   const open = sides.flatMap(termsOf).filter((term) => somePart(term.expr, isSum));
   if (open.length === 0) return 'Simplify each term';
   if (!open.every((term) => isSum(term.expr) && isExpanded(term.expr)))
-    return 'Multiply out the brackets';
+    return 'Multiply out the parentheses';
   return open.some((term) => term.negative)
-    ? 'A minus before brackets changes every sign inside'
-    : 'Take away the brackets';
+    ? 'A minus before parentheses changes every sign inside'
+    : 'Take away the parentheses';
 }
 
 function combined(algebra: Algebra, side: Expr): Expr {

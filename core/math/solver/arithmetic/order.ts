@@ -96,7 +96,7 @@ function reasonFor({ action, how }: Rewrite, move: Move | null): string {
   const waits = move && waitingVerb(move);
   const before =
     waits && /^(Multiply|Divide|Work out the)/.test(action) ? ` before you ${waits}` : '';
-  return `${move?.inBrackets ? 'Brackets first. ' : ''}${action}${before}${how ? `: ${how}` : ''}`;
+  return `${move?.inBrackets ? 'Parentheses first. ' : ''}${action}${before}${how ? `: ${how}` : ''}`;
 }
 
 /** Works out every part that has no unknown in it, in the order of operations. */

@@ -17,6 +17,12 @@ export function AnswerBody({
   entry: AskEntry;
   solution: Solution | null;
 }): ReactNode {
+  if (entry.kind === 'word')
+    return entry.answer.split('\n').map((line, index) => (
+      <Text key={index} size={index === 0 ? 'large' : 'body'}>
+        <WithTopic text={line} topic={entry.lookup ?? ''} />
+      </Text>
+    ));
   if (!solution)
     return entry.parts.map((part, index) => <Part key={index} {...part} sources={entry.sources} />);
   return (

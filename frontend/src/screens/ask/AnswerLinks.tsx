@@ -4,6 +4,7 @@ import type { AskEntry } from '@chalkpack/schemas/records/ask';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Chip, NumberDot } from '../../components/Chip';
+import { Glyph } from '../../components/Icon';
 import { Group, Section, Wrap } from '../../components/layout';
 import { Row } from '../../components/Row';
 import { shelfName } from '../library/shelfName';
@@ -52,6 +53,19 @@ export function Sources({ entry }: { entry: AskEntry }): ReactNode {
         ))}
       </Group>
     </Section>
+  );
+}
+
+export function BrowseLibrary(): ReactNode {
+  const navigation = useNavigation();
+  return (
+    <Group>
+      <Row
+        title="Browse the library"
+        leading={<Glyph icon="library-outline" ground="sky" />}
+        onPress={() => navigation.navigate('Library')}
+      />
+    </Group>
   );
 }
 

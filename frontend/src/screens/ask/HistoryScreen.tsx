@@ -3,7 +3,7 @@ import type { AskEntry } from '@chalkpack/schemas/records/ask';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import useLatestCallback from 'use-latest-callback';
-import { Button } from '../../components/Button';
+import { IconButton } from '../../components/Button';
 import { DeleteDialog } from '../../components/Dialog';
 import { EmptyState } from '../../components/EmptyState';
 import { List } from '../../components/List';
@@ -24,7 +24,7 @@ export function HistoryScreen(): ReactNode {
       scroll={false}
       actions={
         history.length > 0 && (
-          <Button kind="plainDanger" label="Delete all" onPress={() => setClearing(true)} />
+          <IconButton icon="trash-outline" label="Delete all" onPress={() => setClearing(true)} />
         )
       }
     >

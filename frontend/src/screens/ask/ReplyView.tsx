@@ -9,7 +9,7 @@ import { Text } from '../../components/Text';
 import { useSetting } from '../../hooks/store';
 import { AnswerActions } from './AnswerActions';
 import { AnswerCard } from './AnswerCard';
-import { Leads, Lookup, Sources } from './AnswerLinks';
+import { BrowseLibrary, Leads, Lookup, Sources } from './AnswerLinks';
 import { NeedsAnswers } from './Examples';
 import { useAsking, type Turn } from './useAsking';
 import { ReportButton, Working } from './Wording';
@@ -73,6 +73,7 @@ export function ReplyView({ turn, onAsk }: Props): ReactNode {
             leads={onward?.leads ?? []}
             onFollow={(lead) => onAsk({ question: lead.question, lead })}
           />
+          {declined && <BrowseLibrary />}
         </>
       );
     }

@@ -7,6 +7,9 @@ import { Wrap } from '../../components/layout';
 import { Text } from '../../components/Text';
 import { corner, space } from '../../theme/measures';
 
+/** Longer nicknames are set smaller, so that a word is not split on a small phone. */
+const LONG_NAME = 12;
+
 /** A card that is still being made has no grade. */
 type Face = Omit<CardDetails, 'grade'> & { grade?: CardGrade };
 
@@ -30,7 +33,10 @@ export function CardFace({ card }: { card: Face }): ReactNode {
   return (
     <View style={[styles.card, { backgroundColor: card.colour }]}>
       <Wrap>
-        <Text size="display" style={[styles.name, ink]}>
+        <Text
+          size={card.nickname.length > LONG_NAME ? 'heading' : 'display'}
+          style={[styles.name, ink]}
+        >
           {card.nickname.trim() || 'Your nickname'}
         </Text>
         {card.grade && pill(gradeName(card.grade))}

@@ -1,6 +1,5 @@
-import { useState, type ReactNode } from 'react';
-import { Chip } from '../../components/Chip';
-import { ChoiceDialog } from '../../components/Dialog';
+import type { ReactNode } from 'react';
+import { ChoiceChip } from '../../components/ChoiceChip';
 
 interface Props<Value> {
   label: string;
@@ -13,28 +12,7 @@ interface Props<Value> {
 }
 
 export function PickerChip<Value extends string>(props: Props<Value>): ReactNode {
-  const { label, none, options, nameOf = String, value, onChange } = props;
-  const [open, setOpen] = useState(false);
-  const titleOf = (option: Value | null): string => (option === null ? none : nameOf(option));
-  return (
-    <>
-      <Chip
-        label={titleOf(value)}
-        aria-label={`${label}: ${titleOf(value)}`}
-        icon="chevron-down"
-        onPress={() => setOpen(true)}
-      />
-      {open && (
-        <ChoiceDialog
-          title={label}
-          onClose={() => setOpen(false)}
-          choices={[null, ...options].map((option) => ({
-            title: titleOf(option),
-            selected: option === value,
-            onPress: () => onChange(option),
-          }))}
-        />
-      )}
-    </>
-  );
+  const { none, options, nameOf = String, ...chip } = props;
+  const named = options.map((value) => ({ value, label: nameOf(value) }));
+  return <ChoiceChip {...chip} options={[{ value: null, label: none }, ...named]} />;
 }

@@ -18,6 +18,7 @@ import { KeepActions } from '../shared/KeepActions';
 import { NeedsPack } from '../shared/NeedsPack';
 import { LessonText } from './LessonText';
 import { Unlisted } from './LibraryFrame';
+import { NextTopic } from './NextTopic';
 import { shelfName } from './shelfName';
 
 /** `kept` is what an answer saved of the passage, shown if the pack no longer has it. */
@@ -77,6 +78,7 @@ function Reader({ passage }: { passage: Passage }): ReactNode {
           spoken={`${title}. ${text}`}
         />
       </Wrap>
+      <NextTopic after={passage} />
       <Section title="Where this is from">
         <Group>
           <Credit title="Source" detail={source.name} url={source.url} />

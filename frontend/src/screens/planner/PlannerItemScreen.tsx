@@ -75,6 +75,8 @@ export function PlannerItemScreen({ route }: StaticScreenProps<{ id?: string }>)
         label="Title"
         placeholder={item.kind === 'task' ? 'What is due?' : 'What will you study?'}
         limit={PLANNER_TITLE_LIMIT}
+        growTo={4}
+        blurOnSubmit
         autoFocus={!route.params.id}
       />
       <WhenFields item={item} endError={form.formState.errors.end?.message} onChange={change} />

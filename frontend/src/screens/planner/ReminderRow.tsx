@@ -1,8 +1,7 @@
 import { reminderAlert, reminderChoices } from '@chalkpack/core/planner/reminders';
 import type { PlannerItem } from '@chalkpack/schemas/records/study';
-import { useState, type ReactNode } from 'react';
-import { Chip } from '../../components/Chip';
-import { ChoiceDialog } from '../../components/Dialog';
+import type { ReactNode } from 'react';
+import { ChoiceChip } from '../../components/ChoiceChip';
 import { useServices } from '../../hooks/useServices';
 import { FieldRow } from './FieldRow';
 
@@ -15,9 +14,6 @@ interface Props {
 
 export function ReminderRow({ item, onChange }: Props): ReactNode {
   const services = useServices();
-  const [open, setOpen] = useState(false);
-  const choices = [NO_REMINDER, ...reminderChoices(item)];
-  const chosen = choices.find(({ value }) => value === item.reminder) ?? NO_REMINDER;
   const alert = reminderAlert(item);
   const passed = alert !== null && alert.at <= services.now();
   return (
@@ -25,23 +21,13 @@ export function ReminderRow({ item, onChange }: Props): ReactNode {
       label="Reminder"
       error={passed ? 'That time has passed, so this reminder will not ring.' : undefined}
     >
-      <Chip
-        label={chosen.label}
-        aria-label={`Reminder: ${chosen.label}`}
-        icon="chevron-down"
-        onPress={() => setOpen(true)}
+      <ChoiceChip
+        label="Reminder"
+        title="Remind me"
+        options={[NO_REMINDER, ...reminderChoices(item)]}
+        value={item.reminder}
+        onChange={(reminder) => onChange({ ...item, reminder })}
       />
-      {open && (
-        <ChoiceDialog
-          title="Remind me"
-          onClose={() => setOpen(false)}
-          choices={choices.map((choice) => ({
-            title: choice.label,
-            selected: choice === chosen,
-            onPress: () => onChange({ ...item, reminder: choice.value }),
-          }))}
-        />
-      )}
     </FieldRow>
   );
 }

@@ -1,5 +1,4 @@
 import { accuracyOf, totalOf } from '@chalkpack/core/practice/progress';
-import { focusMinutes, hoursAndMinutes } from '@chalkpack/core/timer/log';
 import type { PracticeDay } from '@chalkpack/schemas/records/practice';
 import type { TimerSession } from '@chalkpack/schemas/records/study';
 import { useNavigation } from '@react-navigation/native';
@@ -7,12 +6,8 @@ import type { ReactNode } from 'react';
 import { Glyph } from '../../components/Icon';
 import { Group, Section } from '../../components/layout';
 import { Row } from '../../components/Row';
-import { useAppSelector } from '../../hooks/store';
-import { selectSubjects } from '../../state/subjects';
 import { ACTIVITIES, ACTIVITY_IDS } from '../../tools/registry';
-import { SubjectGlyph } from '../shared/SubjectGlyph';
-
-const NO_SUBJECT = { id: null, name: 'No subject', libraryKey: null };
+import { FocusBySubject } from '../shared/FocusBySubject';
 
 export function AccuracyByActivity({ days }: { days: readonly PracticeDay[] }): ReactNode {
   if (days.length === 0) return null;
@@ -39,35 +34,22 @@ export function AccuracyByActivity({ days }: { days: readonly PracticeDay[] }): 
   );
 }
 
-export function FocusBySubject({ sessions }: { sessions: readonly TimerSession[] }): ReactNode {
+export function FocusTime({ sessions }: { sessions: readonly TimerSession[] }): ReactNode {
   const { navigate } = useNavigation();
-  const totals = [...useAppSelector(selectSubjects), NO_SUBJECT]
-    .map((subject) => ({
-      ...subject,
-      minutes: focusMinutes(sessions.filter(({ subjectId }) => subjectId === subject.id)),
-    }))
-    .filter(({ minutes }) => minutes > 0)
-    .sort((a, b) => b.minutes - a.minutes);
   return (
     <Section title="Focus by subject">
-      <Group>
-        {totals.map(({ id, name, libraryKey, minutes }) => (
-          <Row
-            key={id ?? name}
-            title={name}
-            badge={hoursAndMinutes(minutes)}
-            leading={<SubjectGlyph subject={libraryKey} />}
-          />
-        ))}
-        {totals.length === 0 && (
+      {sessions.length > 0 ? (
+        <FocusBySubject sessions={sessions} />
+      ) : (
+        <Group>
           <Row
             title="Start the timer"
-            detail="Finished focus sessions add up here."
+            detail="Finished focus periods add up here."
             leading={<Glyph icon="timer-outline" ground="lilac" />}
             onPress={() => navigate('Timer')}
           />
-        )}
-      </Group>
+        </Group>
+      )}
     </Section>
   );
 }

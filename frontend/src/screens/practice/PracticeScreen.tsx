@@ -26,11 +26,11 @@ export function PracticeScreen(): ReactNode {
     >
       <ReviewPanel />
       <Section title="Play">
+        <NeedsPack message="Install the knowledge pack to play the word and library games." />
         <Tiles>
           {ACTIVITY_IDS.map((id) => id !== 'review' && <ActivityTile key={id} id={id} />)}
         </Tiles>
       </Section>
-      <NeedsPack message="Install the knowledge pack to play the word and library games." />
     </Screen>
   );
 }

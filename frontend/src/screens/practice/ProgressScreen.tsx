@@ -14,7 +14,7 @@ import { FigureTile, Tiles } from '../../components/Tile';
 import { WeekChart } from '../../components/WeekChart';
 import { useRecords } from '../../hooks/store';
 import { useNow } from '../../hooks/useNow';
-import { AccuracyByActivity, FocusBySubject } from './Breakdowns';
+import { AccuracyByActivity, FocusTime } from './Breakdowns';
 
 const PERIODS = [
   { value: 'week', label: 'Last 7 days' },
@@ -34,7 +34,7 @@ export function ProgressScreen(): ReactNode {
         <EmptyState
           emoji="📈"
           title="Your progress starts here"
-          detail="Play a round or finish a focus session, then come back."
+          detail="Play a round or finish a focus period, then come back."
           action={{ label: 'Play a game', onPress: () => navigation.goBack() }}
         />
       </Screen>
@@ -52,7 +52,7 @@ export function ProgressScreen(): ReactNode {
     <Screen title="Progress">
       <Segments label="Period" options={PERIODS} value={period} onChange={setPeriod} />
       <Tiles>
-        <FigureTile ground="sky" label="Days practised" figure={countDays(days)} />
+        <FigureTile ground="sky" label="Days practiced" figure={countDays(days)} />
         <FigureTile ground="mint" label="Accuracy" figure={accuracyOf(totalOf(days))} />
         <FigureTile ground="lilac" label="Focus minutes" figure={focusMinutes(sessions)} />
       </Tiles>
@@ -65,7 +65,7 @@ export function ProgressScreen(): ReactNode {
         </Section>
       )}
       <AccuracyByActivity days={days} />
-      <FocusBySubject sessions={sessions} />
+      <FocusTime sessions={sessions} />
     </Screen>
   );
 }

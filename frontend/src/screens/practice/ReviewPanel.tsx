@@ -23,7 +23,7 @@ export function ReviewPanel(): ReactNode {
   const [title, line] = !items[0]
     ? ['Daily review', about]
     : due > 0
-      ? [`${plural(due, 'card')} to review`, 'A few minutes now helps you remember for longer.']
+      ? [`${plural(due, 'card')} to review`, 'A few minutes now helps you remember longer.']
       : ['All caught up', `Your next review is ${whenDue(items[0], today)}.`];
   return (
     <Panel ground={ground} style={styles.panel}>

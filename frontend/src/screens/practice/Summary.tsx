@@ -20,7 +20,7 @@ import { ACTIVITIES, type ActivityId } from '../../tools/registry';
 import { useReadMore } from './useReadMore';
 import { useReviewBadge } from './useReviewBadge';
 
-const PRAISE = { 1: 'Good practice!', 2: 'Nice work!', 3: 'Brilliant!' };
+const PRAISE = { 1: 'Good practice!', 2: 'Nice work!', 3: 'Amazing!' };
 const LISTS = [
   { title: 'Worth another look', right: false },
   { title: 'You got these', right: true },
@@ -104,7 +104,10 @@ function RecapRow({ recap, right }: { recap: Recap; right: boolean }): ReactNode
         ? { title: `${prompt} = ${answer}` }
         : { title: shorter, detail: longer })}
       leading={
-        <Icon name={right ? 'checkmark-circle' : 'bulb'} tone={right ? 'good' : 'caution'} />
+        <Icon
+          name={right ? 'checkmark-circle' : 'bulb-outline'}
+          tone={right ? 'good' : 'caution'}
+        />
       }
       onPress={useReadMore(recap)?.onPress}
     />

@@ -12,7 +12,7 @@ import { Announced } from '../../tools/parts/Announced';
 import { Pop } from '../../tools/parts/Pop';
 import { useReadMore } from './useReadMore';
 
-const CHEERS = ['That’s right!', 'Yes!', 'Nice one!', 'You got it!', 'Spot on!', 'Well done!'];
+const CHEERS = ['That’s right!', 'Yes!', 'Nice one!', 'You got it!', 'Exactly!', 'Well done!'];
 
 interface Props {
   round: Round<unknown>;

@@ -107,6 +107,7 @@ export function DraftEditor({
         <TextField
           key={part}
           multiline
+          fill
           label="Text"
           autoFocus={text === ''}
           value={text}

@@ -1,4 +1,5 @@
 import type { PackFileName } from '@chalkpack/schemas/manifest';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState, type ReactNode } from 'react';
 import { Button } from '../../components/Button';
 import { DeleteDialog } from '../../components/Dialog';
@@ -17,6 +18,7 @@ import { usePackOffer } from './usePackOffer';
 /** With a pack installed, this reaches the server only when asked to. */
 export function PackScreen(): ReactNode {
   const dispatch = useAppDispatch();
+  const navigation = useNavigation();
   const offer = usePackOffer();
   const version = useSetting('packVersion');
   const missing = usePack().status === 'missing';
@@ -31,25 +33,24 @@ export function PackScreen(): ReactNode {
   }, [dispatch, missing]);
 
   return (
-    <Screen
-      title="Knowledge pack"
-      footer={
-        <>
-          <DownloadControls parts={offer.parts} />
-          {unfinished && (
-            <Button kind="plain" label="Stop for now" onPress={() => dispatch(pauseDownloads())} />
-          )}
-        </>
-      }
-    >
+    <Screen title="Knowledge pack">
       <Text tone="soft">
         {missing
           ? 'Download it one time. After that, Ask, Library and Words work with no internet.'
           : `Version ${version}`}
       </Text>
       <PackParts {...offer} />
+      <DownloadControls parts={offer.parts} />
+      {unfinished && (
+        <Button kind="plain" label="Stop for now" onPress={() => dispatch(pauseDownloads())} />
+      )}
+
       {idle && checked && offer.parts.every(({ state }) => state === 'ready') && (
-        <Notice kind="good" message="You have the newest pack." />
+        <Notice
+          kind="good"
+          message="You have the newest pack."
+          actions={[{ label: 'Done', onPress: () => navigation.goBack() }]}
+        />
       )}
       {!missing && (
         <Section title="Manage">

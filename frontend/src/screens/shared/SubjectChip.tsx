@@ -1,6 +1,5 @@
-import { useState, type ReactNode } from 'react';
-import { Chip } from '../../components/Chip';
-import { ChoiceDialog } from '../../components/Dialog';
+import type { ReactNode } from 'react';
+import { ChoiceChip } from '../../components/ChoiceChip';
 import { useAppSelector } from '../../hooks/store';
 import { selectSubjects } from '../../state/subjects';
 import { SubjectGlyph } from './SubjectGlyph';
@@ -15,32 +14,20 @@ interface Props {
 /** Shows an optional subject, and opens the list to choose another. */
 export function SubjectChip({ subjectId, none, onChange }: Props): ReactNode {
   const subjects = useAppSelector(selectSubjects);
-  const [open, setOpen] = useState(false);
-  const chosen = subjects.find(({ id }) => id === subjectId);
-  const label = chosen?.name ?? none;
   return (
-    <>
-      <Chip
-        label={label}
-        aria-label={`Subject: ${label}`}
-        icon="chevron-down"
-        onPress={() => setOpen(true)}
-      />
-      {open && (
-        <ChoiceDialog
-          title="Choose a subject"
-          onClose={() => setOpen(false)}
-          choices={[
-            { title: none, selected: !chosen, onPress: () => onChange(null) },
-            ...subjects.map((subject) => ({
-              title: subject.name,
-              leading: <SubjectGlyph subject={subject.libraryKey} />,
-              selected: subject === chosen,
-              onPress: () => onChange(subject.id),
-            })),
-          ]}
-        />
-      )}
-    </>
+    <ChoiceChip
+      label="Subject"
+      title="Choose a subject"
+      options={[
+        { value: null, label: none },
+        ...subjects.map(({ id, name, libraryKey }) => ({
+          value: id,
+          label: name,
+          leading: <SubjectGlyph subject={libraryKey} />,
+        })),
+      ]}
+      value={subjectId}
+      onChange={onChange}
+    />
   );
 }

@@ -77,6 +77,8 @@ export function NoteScreen({ route: { params } }: Props): ReactNode {
         hideLabel
         placeholder="Title"
         size="heading"
+        growTo={3}
+        blurOnSubmit
         value={text.title}
         limit={NOTE_TITLE_LIMIT}
         error={fitsIn(text.title, NOTE_TITLE_LIMIT) ? null : LONG_TITLE}

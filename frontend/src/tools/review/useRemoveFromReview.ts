@@ -5,5 +5,5 @@ import { removeFromReview } from '../../state/practice/review';
 export function useRemoveFromReview(): (id: string) => void {
   const dispatch = useAppDispatch();
   return (id) =>
-    showToast('Removed from review.', { label: 'Undo', onPress: dispatch(removeFromReview(id)) });
+    showToast('Removed from review', { label: 'Undo', onPress: dispatch(removeFromReview(id)) });
 }

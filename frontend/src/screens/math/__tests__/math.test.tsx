@@ -20,7 +20,7 @@ test('the solver points at a mistake, shows steps and saves them as a note', asy
   tap('squared');
   await screen.findByText('A power of 1/2 means a root');
 
-  await press('Save as note');
+  await press('Save as a note');
   await press(/Science/);
   await waitFor(async () => {
     const [note] = (await stored(services)).notes;

@@ -45,12 +45,17 @@ export function Expressions({ texts, graph, onChange }: Props): ReactNode {
                 <CurveTag index={index} at={{ x: TAG_RADIUS, y: TAG_RADIUS }} />
               </Svg>
             </Touchable>
+            {!text.includes('=') && (
+              <Text aria-hidden size="large" tone="soft" style={styles.prefix}>
+                y =
+              </Text>
+            )}
             <TextInput
               {...AS_TYPED}
               aria-label={`Expression ${index + 1}`}
               autoFocus={added}
               keyboardAppearance={dark ? 'dark' : 'light'}
-              placeholder={`Try ${SUGGESTIONS[index]}`}
+              placeholder={`try ${SUGGESTIONS[index]}`}
               placeholderTextColor={colors.soft}
               value={text}
               onChangeText={(typed) => onChange(texts.toSpliced(index, 1, typed))}
@@ -79,6 +84,7 @@ export function Expressions({ texts, graph, onChange }: Props): ReactNode {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.xs },
   tag: { width: touch.min, height: touch.min, alignItems: 'center', justifyContent: 'center' },
+  prefix: { marginRight: space.sm },
   input: { flex: 1, minWidth: 0, minHeight: touch.roomy, outlineStyle: 'solid', outlineWidth: 0 },
   error: { paddingLeft: touch.roomy, paddingRight: space.lg, paddingBottom: space.sm },
   add: { justifyContent: 'flex-start', paddingLeft: space.lg, gap: space.md },

@@ -30,7 +30,7 @@ export const Worked = memo(function Worked({ solution }: { solution: Solution })
           grow
           kind="tonal"
           icon="bookmark-outline"
-          label="Save as note"
+          label="Save as a note"
           onPress={() => setSaving(true)}
         />
         <LessonButton topic={solution.topic} />

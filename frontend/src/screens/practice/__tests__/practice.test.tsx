@@ -131,7 +131,7 @@ test('starred words are reviewed or removed, and Progress adds it all up', async
   expect(screen.getByText('Due tomorrow')).toBeVisible();
 
   await tap('Back', 'Progress');
-  for (const label of ['Days practised: 1', 'Accuracy: 50%', 'Focus minutes: 75']) {
+  for (const label of ['Days practiced: 1', 'Accuracy: 50%', 'Focus minutes: 75']) {
     expect(screen.getByLabelText(label)).toBeVisible();
   }
   expect(screen.getByText('50 min')).toBeVisible();

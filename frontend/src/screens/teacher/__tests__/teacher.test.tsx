@@ -73,7 +73,7 @@ test('a class is made, filled one student after another, edited and deleted', as
 
   await press('Delete class');
   await see('Delete Biology · B?');
-  await see('This also deletes its 1 student. You can’t undo this.');
+  await see('This also deletes its 1 student. You cannot undo this.');
   await press('Delete');
   await see('No classes yet');
 });

@@ -47,5 +47,5 @@ function whatGoes(state: AppState, classId: string): string {
   const last = parts.pop();
   if (!last) return 'There is nothing in this class.';
   const list = parts.length > 0 ? `${parts.join(', ')} and ${last}` : last;
-  return `This also deletes its ${list}. You can’t undo this.`;
+  return `This also deletes its ${list}. You cannot undo this.`;
 }

@@ -64,7 +64,9 @@ export function StudentFormScreen({ route }: ClassScreenProps<{ studentId?: stri
       subtitle={useClassTitle(classId)}
       footer={
         <Wrap>
-          {!studentId && <Button kind="grey" label="Done" onPress={() => navigation.goBack()} />}
+          {!studentId && (
+            <Button grow kind="grey" label="Done" onPress={() => navigation.goBack()} />
+          )}
           <Button grow label={studentId ? 'Save student' : 'Add student'} onPress={submit} />
         </Wrap>
       }

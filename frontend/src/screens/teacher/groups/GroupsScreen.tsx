@@ -69,7 +69,7 @@ export function GroupsScreen({ route }: ClassScreenProps): ReactNode {
 
   function save(dealt: Shuffle): void {
     dispatch(saveGroupSet(dealt));
-    showToast('Groups saved.');
+    showToast('Groups saved');
   }
 
   if (students.length === 0) {

@@ -54,6 +54,8 @@ export function LessonPlanScreen({ route }: ClassScreenProps<{ id: string }>): R
       <TextField
         label="Title"
         placeholder="What is the lesson about?"
+        growTo={3}
+        blurOnSubmit
         autoFocus={!plan}
         value={draft.title}
         onChangeText={(title) => change({ title })}

@@ -56,7 +56,7 @@ export function PlanActions({ plan }: { plan: LessonPlan }): ReactNode {
             title: classTitle(other),
             onPress() {
               dispatch(copyLessonPlan(plan, other.id));
-              showToast(`Copied to ${classTitle(other)}.`);
+              showToast(`Copied to ${classTitle(other)}`);
             },
           }))}
         />

@@ -134,5 +134,5 @@ test('starred words are reviewed or removed, and Progress adds it all up', async
   for (const label of ['Days practiced: 1', 'Accuracy: 50%', 'Focus minutes: 75']) {
     expect(screen.getByLabelText(label)).toBeVisible();
   }
-  expect(screen.getByText('50 min')).toBeVisible();
+  expect(screen.getByText(/ · 50 min$/)).toBeVisible();
 });

@@ -1,6 +1,6 @@
 import { fakeLibrary } from '@chalkpack/test/fakes/library';
 import fc from 'fast-check';
-import { countPassages, listPassages, listUnits } from '../browse';
+import { countPassages, listPassages, listUnits, passageAfter } from '../browse';
 import { getPassage } from '../passage';
 import { searchLibrary } from '../search';
 import { stemOf, wordsOf } from '../terms';
@@ -36,6 +36,13 @@ test('counts, units and pages agree', async () => {
   expect(await listPassages(db, shelf, { offset: 2, limit: 3 })).toEqual(all.slice(2, 5));
 });
 
+test('each passage leads to the next of its unit, and the last to none', async () => {
+  const [unit] = await listUnits(db, { reader: '6-8', subject: 'science', grade: '6-8' });
+  const all = await listPassages(db, { ...unit, reader: '6-8' }, PAGE);
+  const next = await Promise.all(all.map((passage) => passageAfter(db, passage, '6-8')));
+  expect(next).toEqual([...all.slice(1), undefined]);
+});
+
 test('a young reader meets no mature passage by browsing, searching or its id', async () => {
   const shelf = { reader: '3-5', subject: 'science', grade: '6-8' };
   const [{ passage }] = await search('puberty');
@@ -62,7 +69,10 @@ test.each([
 });
 
 test('no query breaks the search', async () => {
-  const queries = fc.oneof(fc.string({ unit: 'binary' }), fc.constantFrom('"', 'a AND', 'NEAR(', 'words:*', 'x '.repeat(10_000)));
+  const queries = fc.oneof(
+    fc.string({ unit: 'binary' }),
+    fc.constantFrom('"', 'a AND', 'NEAR(', 'words:*', 'x '.repeat(10_000)),
+  );
   await fc.assert(
     fc.asyncProperty(queries, async (query) => Array.isArray(await search(query))),
     { seed: 1 },
@@ -84,13 +94,17 @@ test.each([
   expect(new Set(words.split(' ').map(stemOf)).size).toBe(1);
 });
 
-test.each(['capital capitalism', 'organ organism organic', 'universe university', 'general generator generate'])(
-  '"%s" keep apart',
-  (words) => {
-    expect(new Set(words.split(' ').map(stemOf)).size).toBe(words.split(' ').length);
-  },
-);
+test.each([
+  'capital capitalism',
+  'organ organism organic',
+  'universe university',
+  'general generator generate',
+])('"%s" keep apart', (words) => {
+  expect(new Set(words.split(' ').map(stemOf)).size).toBe(words.split(' ').length);
+});
 
 test('different ways to write one thing give the same words', () => {
-  expect(wordsOf('WWII, the U.S., H₂O and 1,000')).toEqual(wordsOf('Second World War the USA h2o and 1000'));
+  expect(wordsOf('WWII, the U.S., H₂O and 1,000')).toEqual(
+    wordsOf('Second World War the USA h2o and 1000'),
+  );
 });

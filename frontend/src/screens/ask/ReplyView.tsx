@@ -28,7 +28,13 @@ export function ReplyView({ turn, onAsk }: Props): ReactNode {
     case undefined:
       return <Placeholder label="Looking for an answer" />;
     case 'failed':
-      return <Notice kind="error" message={reply.text} />;
+      return (
+        <Notice
+          kind="error"
+          message={reply.text}
+          actions={[{ label: 'Try again', onPress: () => onAsk({ question }) }]}
+        />
+      );
     case 'safety':
       return (
         <Panel ground="lilac" role="alert">

@@ -33,8 +33,7 @@ function OneRound({ id, options, onAgain }: Params & { onAgain: () => void }): R
   }, [round?.at]);
 
   // With large text, the verdict would cover the end of the card, where the answer is.
-  const revealAnswer = (): void =>
-    void requestAnimationFrame(() => scroller.current?.scrollToEnd({ animated: false }));
+  const revealAnswer = (): void => scroller.current?.scrollToEnd({ animated: false });
 
   if (round && turn) {
     const { item, right } = turn;

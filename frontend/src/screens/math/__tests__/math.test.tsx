@@ -45,7 +45,7 @@ test('the calculator carries an exact Ans, copies all digits and keeps a history
 
   tap('History');
   fireEvent.press(screen.getByText('1÷3'));
-  expect(screen.getByLabelText('Calculation')).toHaveDisplayValue('1÷3');
+  expect(await screen.findByLabelText('Calculation')).toHaveDisplayValue('1÷3');
   tap('History');
   fireEvent.press(screen.getByText('Clear history'));
   fireEvent.press(screen.getByText('Clear history'));
@@ -76,7 +76,7 @@ test('a graph can be traced and moved with buttons alone', async () => {
   tap('Trace graph 1');
   expect(screen.getByText('(0, Undefined)')).toBeOnTheScreen();
   tap('Trace right');
-  expect(screen.getByText('(0.2, 5)')).toBeOnTheScreen();
+  expect(await screen.findByText('(0.2, 5)')).toBeOnTheScreen();
   tap('Stop tracing', 'Zoom out', 'Look right');
   expect(screen.getByLabelText(/x from −5.4 to 16.6/)).toBeOnTheScreen();
 

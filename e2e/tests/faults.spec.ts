@@ -68,6 +68,8 @@ test('faults: a double tap neither answers the dialog that it opens nor deletes 
   await app.button('Delete').hover();
   await app.stopClock();
   await app.tap('Delete');
+  // Long enough for the second dialog to open, and still within a double tap.
+  await page.clock.runFor(150);
   await expect(app.text('Delete Math?')).toBeVisible();
   await app.button('Delete').click({ force: true });
 

@@ -2,6 +2,7 @@
 import initSqlite from './vendor/sqlite/sqlite3.mjs';
 
 const RECORDS = '/records.db';
+const POOL_FOLDER = ['.opfs-sahpool', '.opaque'];
 
 // At start-up SQLite warns about another of its OPFS drivers, which we do not use.
 globalThis.sqlite3ApiConfig = { warn() {} };
@@ -9,10 +10,27 @@ const starting = initSqlite();
 const databases = [];
 let pool;
 
-async function recordsPool() {
-  pool ??= await (await starting).installOpfsSAHPoolVfs({ forceReinitIfPreviouslyFailed: true });
-  return pool;
+/**
+ * SQLite deletes its whole pool if it cannot open one of the files, and the worker of the page
+ * before a reload can hold them for a moment after that page has gone.
+ */
+async function poolIsFree() {
+  let folder = await navigator.storage.getDirectory();
+  for (const name of POOL_FOLDER) folder = await folder.getDirectoryHandle(name, { create: true });
+  for await (const file of folder.values()) {
+    const access = await file.createSyncAccessHandle().catch(() => null);
+    if (!access) return false;
+    access.close();
+  }
+  return true;
 }
+
+async function openPool() {
+  while (!(await poolIsFree())) await new Promise((resolve) => setTimeout(resolve, 50));
+  return (await starting).installOpfsSAHPoolVfs({});
+}
+
+const recordsPool = () => (pool ??= openPool());
 
 const bound = (sql, params) => ({ sql, bind: params?.length ? params : undefined });
 

@@ -88,3 +88,32 @@ test('faults: a double tap neither answers the dialog that it opens nor deletes 
   await app.button('Delete 2 + 2').dblclick({ delay: 50 });
   await expect(app.button(/^Delete \d/)).toHaveAccessibleName('Delete 1 + 1');
 });
+
+test('faults: records still held by the page before a reload are waited for, and kept', async ({
+  app,
+  page,
+  context,
+}) => {
+  await app.start();
+  await app.go('Subjects');
+  await app.relaunch();
+  await page.goto('/frame.css');
+
+  const holder = await context.newPage();
+  await holder.goto('/frame.css');
+  await expect(() =>
+    holder.evaluate(async () => {
+      const pool = await (
+        await navigator.storage.getDirectory()
+      ).getDirectoryHandle('.opfs-sahpool');
+      const files = await Array.fromAsync((await pool.getDirectoryHandle('.opaque')).values());
+      globalThis.held = await files.at(-1).createWritable({ keepExistingData: true });
+    }),
+  ).toPass();
+
+  await page.goto('/');
+  await expect(app.text('Your work is slow to open')).toBeVisible();
+  await app.expectAccessible();
+  await holder.close();
+  await expect(app.text('6 subjects · 0 notes')).toBeVisible();
+});

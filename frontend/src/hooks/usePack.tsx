@@ -11,7 +11,7 @@ export type Pack =
 const MISSING: Pack = { status: 'missing', db: null };
 const OPENING: Pack = { status: 'opening', db: null };
 const DAMAGED: Pack = { status: 'damaged', db: null };
-const DAMAGE = /corrupt|malformed|not a database|no such table|disk I\/O/i;
+const DAMAGE = /corrupt|malformed|not a database|no such (table|column)|disk I\/O/i;
 
 const PackContext = createContext<Pack>(MISSING);
 

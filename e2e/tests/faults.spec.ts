@@ -113,7 +113,7 @@ test('faults: records still held by the page before a reload are waited for, and
 
   await page.goto('/');
   await expect(app.text('Your work is slow to open')).toBeVisible();
-  await app.expectAccessible();
+  await app.expectAccessible('Recovery');
   await holder.close();
   await expect(app.text('6 subjects · 0 notes')).toBeVisible();
 });

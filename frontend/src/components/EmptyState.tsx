@@ -12,13 +12,15 @@ interface Props {
   /** One line that says what to do next. */
   detail: string;
   action?: { label: string; onPress: OnPress };
+  /** Its title is the screen's only one. */
+  isScreenTitle?: boolean;
 }
 
-export function EmptyState({ emoji, title, detail, action }: Props): ReactNode {
+export function EmptyState({ emoji, title, detail, action, isScreenTitle }: Props): ReactNode {
   return (
     <View style={styles.box}>
       <Emoji size={56}>{emoji}</Emoji>
-      <Text size="heading" center>
+      <Text size="heading" center role={isScreenTitle ? 'heading' : undefined}>
         {title}
       </Text>
       <Text tone="soft" center>

@@ -28,6 +28,7 @@ export function RecoveryScreen({ error, slow, retry }: StoreOpening): ReactNode 
       }
     >
       <EmptyState
+        isScreenTitle
         emoji={slow ? '⏳' : '🧰'}
         title={slow ? 'Your work is slow to open' : 'We could not open your work'}
         detail={

@@ -20,7 +20,7 @@ export function EmptyState({ emoji, title, detail, action, isScreenTitle }: Prop
   return (
     <View style={styles.box}>
       <Emoji size={56}>{emoji}</Emoji>
-      <Text size="heading" center role={isScreenTitle ? 'heading' : undefined}>
+      <Text size="heading" center {...(isScreenTitle && { role: 'heading', 'aria-level': 1 })}>
         {title}
       </Text>
       <Text tone="soft" center>

@@ -34,9 +34,11 @@ export function cueFor(kind: QuestionKind): string {
 /** What a sentence must hold to answer a question of each kind. */
 export const CUES: Partial<Record<QuestionKind, RegExp>> = {
   when: /\b(?:1\d{3}|20\d\d)s?\b|\d (?:BCE?|CE|AD)\b|\b(?:years ago|centur(?:y|ies)|in \d{3}|January|February|March|April|May|June|July|August|September|October|November|December)\b/,
-  amount: /\d|\b(?:two|three|four|five|six|seven|eight|nine|ten|eleven|twelve|\w+teen|twenty|thirty|forty|fifty|sixty|hundred|thousand|million|billion|trillion)s?\b/i,
+  amount:
+    /\d|\b(?:two|three|four|five|six|seven|eight|nine|ten|eleven|twelve|\w+teen|twenty|thirty|forty|fifty|sixty|hundred|thousand|million|billion|trillion)s?\b/i,
   who: /\b[A-Z][a-z]+ [A-Z]|\bby (?:the )?[A-Z]|[a-z,] [A-Z][a-z]+ (?:\w+ed|wrote|was|led|made)\b/,
-  where: /\b(?:in|near|from|between|across|at|of) (?:the )?(?:\w+ern )?[A-Z]|\b(?:lives?|found|lies?|grows?|place|happens?|occurs?) (?:in|on|near|at)\b/,
+  where:
+    /\b(?:in|near|from|between|across|at|of) (?:the )?(?:\w+ern )?[A-Z]|\b(?:lives?|found|lies?|grows?|place|happens?|occurs?) (?:in|on|near|at)\b/,
   why: /\b(?:because|so|since|cause[sd]?|reasons?|why|due to|helps?|keeps?|protects?|lets?|to (?:stay|keep|get|find|protest|escape))\b/i,
   method: /[=×÷]|^To \w+|\b(?:multiply|divide|add|subtract|formula)\b/i,
   name: /\b(?:called|known as|named)\b/,

@@ -13,7 +13,8 @@ export interface Highlighted {
 export function highlight(text: string, stems: Set<string>): Highlighted {
   const initials = new Set([...stems].map((stem) => stem.charAt(0)));
   // Stemming is slow, and most words can be ruled out by their first letter.
-  const couldMatch = (word: string): boolean => initials.has(word.normalize('NFKD').charAt(0).toLowerCase());
+  const couldMatch = (word: string): boolean =>
+    initials.has(word.normalize('NFKD').charAt(0).toLowerCase());
   const ranges = [...text.matchAll(/[\p{L}\p{M}\p{N}]+(?:['’]\p{L}+|(?:,\d{3})+)?/gu)]
     .filter(([word]) => couldMatch(word) && wordsOf(word).some((part) => stems.has(stemOf(part))))
     .map(({ 0: word, index }) => ({ start: index, end: index + word.length }));

@@ -54,7 +54,9 @@ export function articlePassages({ paragraphs, answered = [], ...article }: Artic
     grade,
     title: index === 0 ? article.title : `${article.title}, part ${index + 1}`,
     otherNames: index === 0 ? article.otherNames : [],
-    questions: answered.filter(({ sentence }) => text.includes(sentence)).map(({ question }) => question),
+    questions: answered
+      .filter(({ sentence }) => text.includes(sentence))
+      .map(({ question }) => question),
     body: escapeMarkdown(text),
     place: article.id,
   }));

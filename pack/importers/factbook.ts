@@ -27,7 +27,8 @@ const FACTS: Record<string, Record<string, string>> = {
   '@': {
     'The location of @ is': 'Geography/Location',
     'The capital of @ is': 'Government/Capital/name',
-    'The population of @, or the number of people who live there, is': 'People and Society/Population/total',
+    'The population of @, or the number of people who live there, is':
+      'People and Society/Population/total',
     'The total area of @ is': 'Geography/Area/total',
     'The type of government in @ is': 'Government/Government type',
   },
@@ -41,7 +42,8 @@ const FACTS: Record<string, Record<string, string>> = {
   'People of @': {
     'The languages spoken in @ are': 'People and Society/Languages',
     'The religions of @ are': 'People and Society/Religions',
-    'The largest cities of @, with how many live in each, are': 'People and Society/Major urban areas - population',
+    'The largest cities of @, with how many live in each, are':
+      'People and Society/Major urban areas - population',
   },
   'Economy of @': {
     'The natural resources of @ are': 'Geography/Natural resources',
@@ -71,7 +73,10 @@ function fieldLines(profile: unknown, path: string): string[] {
 
 /** A field's first line, without its label or any note. */
 function fact(profile: unknown, path: string): string | undefined {
-  const text = fieldLines(profile, path)[0]?.replace(/^[\w ]{1,25}: ?|[;,]? ?\(?\bnote ?[-:].*|[.;]$/g, '');
+  const text = fieldLines(profile, path)[0]?.replace(
+    /^[\w ]{1,25}: ?|[;,]? ?\(?\bnote ?[-:].*|[.;]$/g,
+    '',
+  );
   return text && !/^(?:none|NA)$/.test(text) && countWords(text) <= LONGEST_FACT ? text : undefined;
 }
 
@@ -99,21 +104,29 @@ function profilePassages(file: TextFile): Draft[] {
     return { title, paragraphs: [sentences] };
   });
   const history = fieldLines(profile, 'Introduction/Background').map(splitSentences);
-  return [...topics, { title: 'History of @', paragraphs: history }].flatMap(({ title, paragraphs }) =>
-    articlePassages({
-      id: passageId('factbook', code, title.replace(' of @', '').replace('@', 'facts')),
-      title: title.replace('@', name),
-      otherNames: title === '@' ? otherNames : [],
-      subject: 'social-studies',
-      unit: 'World Factbook',
-      mature: false,
-      source: SOURCE,
-      paragraphs,
-      answered: paragraphs.flat().flatMap((sentence) => {
- const subject = sentence.slice(0, sentence.indexOf(name) + name.length);
- return title in FACTS ? [{ question: `What ${/^The (?:\w+ )*?\w+s (?:of|in|that|spoken) /.test(subject) ? 'are' : 'is'} ${subject.replace('The', 'the')}?`, sentence }] : [];
- }),
-    }),
+  return [...topics, { title: 'History of @', paragraphs: history }].flatMap(
+    ({ title, paragraphs }) =>
+      articlePassages({
+        id: passageId('factbook', code, title.replace(' of @', '').replace('@', 'facts')),
+        title: title.replace('@', name),
+        otherNames: title === '@' ? otherNames : [],
+        subject: 'social-studies',
+        unit: 'World Factbook',
+        mature: false,
+        source: SOURCE,
+        paragraphs,
+        answered: paragraphs.flat().flatMap((sentence) => {
+          const subject = sentence.slice(0, sentence.indexOf(name) + name.length);
+          return title in FACTS
+            ? [
+                {
+                  question: `What ${/^The (?:\w+ )*?\w+s (?:of|in|that|spoken) /.test(subject) ? 'are' : 'is'} ${subject.replace('The', 'the')}?`,
+                  sentence,
+                },
+              ]
+            : [];
+        }),
+      }),
   );
 }
 

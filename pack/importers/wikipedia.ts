@@ -17,7 +17,8 @@ export interface WikipediaRules {
 
 /** WikiExtractor's output is not well-formed XML. Its first line of text repeats the title. */
 const DOCUMENT = /<doc id="(\d+)" url="(https?:[^"]+)" title="(.*)">\r?\n.*\r?\n([^]*?)<\/doc>/g;
-const MONTH = /\b(?:January|February|March|April|May|June|July|August|September|October|November|December) 20\d\d/;
+const MONTH =
+  /\b(?:January|February|March|April|May|June|July|August|September|October|November|December) 20\d\d/;
 
 /** Repairs what can be repaired: the brackets of a lost pronunciation, and a lost "²". */
 function mend(paragraph: string): string {

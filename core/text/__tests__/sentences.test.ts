@@ -13,7 +13,10 @@ test.each([
 test('loses nothing but spaces', () => {
   const text = fc.string({ unit: fc.constantFrom(...'Aa1. !?"\n') });
   fc.assert(
-    fc.property(text, (some) => splitSentences(some).join('').replace(/\s/g, '') === some.replace(/\s/g, '')),
+    fc.property(
+      text,
+      (some) => splitSentences(some).join('').replace(/\s/g, '') === some.replace(/\s/g, ''),
+    ),
     { seed: 1 },
   );
 });

@@ -75,7 +75,12 @@ test('every star and every licence can be reached', async () => {
     pack,
     settings,
     prepare(store, { newId, now }) {
-      const star = (word) => ({ id: newId(), word, meaning: `About ${word}.`, starredAt: now().toISOString() });
+      const star = (word) => ({
+        id: newId(),
+        word,
+        meaning: `About ${word}.`,
+        starredAt: now().toISOString(),
+      });
       store.dispatch(commit(put('starredWords', ['ant', 'bee', 'cat', 'dog'].map(star))));
     },
   });

@@ -4,7 +4,13 @@ import { PART_SIZE } from '@chalkpack/test/fakes/packServer';
 import { seededRandom } from '@chalkpack/test/fakes/random';
 import { fakeServices } from '@chalkpack/test/fakes/services';
 import { openStore } from '../../store';
-import { checkPack, downloadPack, pauseDownloads, removePackFile, resumeDownloads } from '../install';
+import {
+  checkPack,
+  downloadPack,
+  pauseDownloads,
+  removePackFile,
+  resumeDownloads,
+} from '../install';
 
 /** Noise, so that gzip leaves it six parts long. */
 function noise(seed, length = 5.5 * PART_SIZE) {

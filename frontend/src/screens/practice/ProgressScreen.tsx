@@ -11,7 +11,7 @@ import { Section } from '../../components/layout';
 import { Screen } from '../../components/Screen';
 import { Segments } from '../../components/Segments';
 import { FigureTile, Tiles } from '../../components/Tile';
-import { WeekChart } from '../../components/WeekChart';
+import { WeekChart } from '../shared/WeekChart';
 import { useRecords } from '../../hooks/store';
 import { useNow } from '../../hooks/useNow';
 import { AccuracyByActivity, FocusTime } from './Breakdowns';

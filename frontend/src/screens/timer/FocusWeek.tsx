@@ -4,7 +4,7 @@ import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 import type { ReactNode } from 'react';
 import { Section } from '../../components/layout';
 import { Text } from '../../components/Text';
-import { WeekChart } from '../../components/WeekChart';
+import { WeekChart } from '../shared/WeekChart';
 import { useRecords } from '../../hooks/store';
 import { useNow } from '../../hooks/useNow';
 import { FocusBySubject } from '../shared/FocusBySubject';

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { IconButton } from '../../components/Button';
 import { Wrap } from '../../components/layout';
-import { ListenButton } from '../../components/ListenButton';
+import { ListenButton } from '../shared/ListenButton';
 import { Text } from '../../components/Text';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { selectStar, starWord } from '../../state/words';

@@ -1,7 +1,7 @@
 import type { Idiom } from '@chalkpack/core/words/idioms';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ListenButton } from '../../components/ListenButton';
+import { ListenButton } from '../shared/ListenButton';
 import { Text } from '../../components/Text';
 import { space } from '../../theme/measures';
 

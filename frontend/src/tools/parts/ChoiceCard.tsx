@@ -3,7 +3,7 @@ import type { ChoiceQuestion } from '@chalkpack/schemas/records/practice';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/Icon';
-import { ListenButton } from '../../components/ListenButton';
+import { ListenButton } from '../../screens/shared/ListenButton';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { corner, space, touch } from '../../theme/measures';

@@ -11,7 +11,7 @@ import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { Key } from '../../components/Key';
 import { Wrap } from '../../components/layout';
-import { ListenButton } from '../../components/ListenButton';
+import { ListenButton } from '../../screens/shared/ListenButton';
 import { Text } from '../../components/Text';
 import type { CardProps } from '../activity';
 import { Prompt } from '../parts/Prompt';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useListen } from '../hooks/useListen';
-import { IconButton } from './Button';
+import { useListen } from '../../hooks/useListen';
+import { IconButton } from '../../components/Button';
 
 /** Reads `text` aloud. `name` tells it apart where a screen has several. */
 export function ListenButton({ name, text }: { name?: string; text: string }): ReactNode {

@@ -2,11 +2,11 @@ import { format } from 'date-fns/format';
 import { isSameDay } from 'date-fns/isSameDay';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useServices } from '../hooks/useServices';
-import { corner, space } from '../theme/measures';
-import { useLook } from '../theme/theme';
-import { Panel } from './layout';
-import { Text } from './Text';
+import { useServices } from '../../hooks/useServices';
+import { corner, space } from '../../theme/measures';
+import { useLook } from '../../theme/theme';
+import { Panel } from '../../components/layout';
+import { Text } from '../../components/Text';
 
 const TALLEST = 72;
 const SHORTEST = 4;

@@ -95,7 +95,7 @@ describe('screening', () => {
 
   test('no sense in all of WordNet keeps a sexual or demeaning example', () => {
     const unfit =
-      /pa?edophil|porn|brothel|\bstrips in\b|\bhis advances|\bsemen\b|\bwhore|\bsexy|dizzy blonde|\bqueer/i;
+      /pa?edophil|porn|brothel|\bstrips in\b|\bhis advances|\bsemen\b|\bwhore|\bsexy|dizzy blonde|\bqueer|exposed himself|necking|voyeur|one-night stand|\bsissies/i;
     const removed = new Set(screening.removedExamples.map(({ id, text }) => id + text));
     const kept = synsets
       .filter(({ id }) => !screening.removed.has(id) && !screening.sensitive.has(id))

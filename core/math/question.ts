@@ -49,6 +49,7 @@ function isExclamation([first]: Solution['problem']): boolean {
 export function solveQuestion(question: string): Solution | null {
   const solution = solve(question);
   if (solution.kind === 'refused') return null;
+  if (solution.outcome.kind === 'measure') return solution;
   if (solution.problem.every(isBare)) return /\d.*\bfraction\b/i.test(question) ? solution : null;
   if (asksToWorkOut(question)) return solution;
   const body = stripFrame(question).trim();

@@ -19,6 +19,8 @@ export function resultOf(outcome: Outcome): string | string[] {
       return outcome.holds ? 'all' : [];
     case 'simplified':
       return [toText([outcome.expr])];
+    case 'measure':
+      return outcome.value ? [valueText(outcome.value)] : UNDEFINED;
     case 'undefined':
       return UNDEFINED;
   }

@@ -27,6 +27,8 @@ export type Outcome =
   /** An equation with no unknown is true or false. */
   | { readonly kind: 'check'; readonly holds: boolean }
   | { readonly kind: 'simplified'; readonly expr: Expr }
+  /** A unit conversion. It has no value where `line` says why there can be none. */
+  | { readonly kind: 'measure'; readonly line: Line; readonly value: Value | null }
   | { readonly kind: 'undefined'; readonly reason: string };
 
 export interface Solution {

@@ -4,6 +4,7 @@ import { compareValues } from '../evaluate/evaluate';
 import { isDecimalNumber, literalOf } from '../literal';
 import { parseProblem, type Problem } from '../parse/parse';
 import { INVERSE_TRIG_FUNCTIONS, isUnary, TRIG_FUNCTIONS, type Expr } from '../tree';
+import { convert } from '../units/convert';
 import { somePart } from '../walk';
 import { expandAndCombine } from './algebra/expand';
 import type { Algebra } from './algebra/monomials';
@@ -89,9 +90,11 @@ function shortened(steps: readonly Step[]): readonly Step[] {
   ];
 }
 
-/** Works out an expression or solves an equation, step by step. */
+/** Works out an expression, solves an equation or converts a measure, step by step. */
 export function solve(text: string, mode?: AngleMode): Solution | Refused {
   try {
+    const converted = convert(text);
+    if (converted) return converted;
     const parsed = parseProblem(text);
     const problem = parsed.right ? [parsed.left, ' = ', parsed.right] : [parsed.left];
     const work = new Working(problem, mode ?? likelyMode(parsed));

@@ -27,6 +27,8 @@ export function answerLines(outcome: Outcome): Line[] {
       return [[outcome.holds ? 'True' : 'False']];
     case 'simplified':
       return [[outcome.expr]];
+    case 'measure':
+      return [outcome.line];
     case 'undefined':
       return [[UNDEFINED]];
   }

@@ -9,7 +9,7 @@ async function startOffline(app: AppPage) {
 async function pickFirstChoices(app: AppPage, count: number) {
   for (let left = count; left > 0; left--) {
     await pickFirstChoice(app);
-    await expect(group(app, /^Right answer/)).toHaveCount(1);
+    await expect(group(app, /^Right answer/)).toBeInViewport({ ratio: 0.99 });
     await app.tap(left > 1 ? 'Next' : 'Finish');
   }
 }
@@ -110,6 +110,8 @@ test('games: a whole round of each', async ({ app, page }) => {
   await play(/^Idiom Match/, () => pickFirstChoices(app, 8), /of 8 right/);
 
   async function libraryQuiz() {
+    // As short of room as a small phone with large text.
+    await page.setViewportSize({ width: 320, height: 420 });
     await pickFirstChoice(app);
     const clue = (await card(app).innerText()).replace(/^_+/, '');
     await app.tap('Lesson');

@@ -1,12 +1,12 @@
 import { scoreOf } from '@chalkpack/core/practice/round';
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import type { ScrollView } from 'react-native';
 import { DoubleTapShield } from '../../components/DoubleTapShield';
 import { EmptyState } from '../../components/EmptyState';
 import { Notice } from '../../components/Notice';
 import { Placeholder } from '../../components/Progress';
 import { Screen } from '../../components/Screen';
+import { RoundScroller, type Scroller } from '../../tools/parts/useReveal';
 import { ACTIVITIES, type ActivityId } from '../../tools/registry';
 import { NeedsPack } from '../shared/NeedsPack';
 import { RoundStatus } from './RoundStatus';
@@ -25,31 +25,28 @@ function OneRound({ id, options, onAgain }: Params & { onAgain: () => void }): R
   const navigation = useNavigation();
   const { title, emoji, needsPack, drill, Card, recap } = ACTIVITIES[id];
   const { round, problem, answer, next } = useRound(id, options);
-  const scroller = useRef<ScrollView>(null);
+  const scroller = useRef<Scroller>(null);
   const turn = round?.turns[round.at];
 
   useEffect(() => {
     scroller.current?.scrollTo({ y: 0, animated: false });
   }, [round?.at]);
 
-  // With large text, the verdict would cover the end of the card, where the answer is.
-  const revealAnswer = (): void => scroller.current?.scrollToEnd({ animated: false });
-
   if (round && turn) {
     const { item, right } = turn;
-    const verdict = right !== null && (
-      <Verdict round={round} recap={recap(item)} onShown={revealAnswer} onNext={next} />
-    );
+    const verdict = right !== null && <Verdict round={round} recap={recap(item)} onNext={next} />;
     return (
       <Screen title={title} scrollRef={scroller} footer={verdict}>
         <RoundStatus round={round} prompt={recap(item).prompt} drill={drill} />
-        <Card
-          key={drill ? 'same' : round.at}
-          item={item}
-          right={right}
-          onAnswer={answer}
-          onNext={next}
-        />
+        <RoundScroller value={scroller}>
+          <Card
+            key={drill ? 'same' : round.at}
+            item={item}
+            right={right}
+            onAnswer={answer}
+            onNext={next}
+          />
+        </RoundScroller>
         {!drill && <DoubleTapShield key={`shield ${round.at}`} />}
       </Screen>
     );
@@ -57,7 +54,7 @@ function OneRound({ id, options, onAgain }: Params & { onAgain: () => void }): R
   if (round && scoreOf(round).attempts > 0)
     return <Summary id={id} round={round} onAgain={onAgain} />;
   return (
-    <Screen title={title}>
+    <Screen title={title} scrollRef={scroller}>
       {round ? (
         <EmptyState
           emoji={emoji}

@@ -17,19 +17,17 @@ const CHEERS = ['That’s right!', 'Yes!', 'Nice one!', 'You got it!', 'Exactly!
 interface Props {
   round: Round<unknown>;
   recap: Recap;
-  onShown: () => void;
   onNext: () => void;
 }
 
 /** Stands under an answered card, which itself shows the right answer. */
-export function Verdict({ round: { turns, at }, recap, onShown, onNext }: Props): ReactNode {
+export function Verdict({ round: { turns, at }, recap, onNext }: Props): ReactNode {
   const more = useReadMore(recap);
   const { right } = turns[at]!;
   return (
     <>
       <Announced
         words={`${right ? 'Right' : 'Not this time'}. The answer is ${recap.answer}`}
-        onLayout={onShown}
         style={styles.line}
       >
         <Pop>

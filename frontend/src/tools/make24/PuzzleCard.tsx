@@ -16,12 +16,14 @@ import { Pop } from '../parts/Pop';
 import { Prompt } from '../parts/Prompt';
 import { Stage } from '../parts/Stage';
 import { Steps } from '../parts/Steps';
+import { useReveal } from '../parts/useReveal';
 import { usePuzzle } from './usePuzzle';
 
 const ORDER = ['First', 'Then', 'Last'];
 
 export function PuzzleCard({ item, right, onAnswer }: CardProps<Puzzle>): ReactNode {
   const game = usePuzzle(item, () => onAnswer(true));
+  const way = useReveal(right !== null);
 
   if (right !== null) {
     const steps = (right ? game.sums : item.solution).map((sum, at) => ({ say: ORDER[at]!, sum }));
@@ -33,9 +35,11 @@ export function PuzzleCard({ item, right, onAnswer }: CardProps<Puzzle>): ReactN
           </Text>
           <Prompt text={item.numbers.join(', ')} />
         </Stage>
-        <Section title={right ? 'Your way' : 'One way'}>
-          <Steps steps={steps} />
-        </Section>
+        <View ref={way}>
+          <Section title={right ? 'Your way' : 'One way'}>
+            <Steps steps={steps} />
+          </Section>
+        </View>
       </>
     );
   }

@@ -11,6 +11,7 @@ import { useLook } from '../../theme/theme';
 import type { CardProps } from '../activity';
 import { Prompt } from './Prompt';
 import { Stage } from './Stage';
+import { useReveal } from './useReveal';
 
 const MARKS = {
   right: { ground: 'mint', tone: 'good', icon: 'checkmark-circle', words: 'Right answer' },
@@ -22,6 +23,7 @@ export function ChoiceCard({ item, onAnswer }: CardProps<ChoiceQuestion>): React
   const { task, prompt, example, choices, answer } = item;
   const { colors } = useLook();
   const [chosen, setChosen] = useState<string | null>(null);
+  const rightChoice = useReveal(chosen !== null);
 
   function offer(choice: string): ReactNode {
     const choose = (): void => {
@@ -45,6 +47,7 @@ export function ChoiceCard({ item, onAnswer }: CardProps<ChoiceQuestion>): React
     return (
       <View
         key={choice}
+        ref={choice === answer ? rightChoice : undefined}
         accessible
         role="group"
         aria-label={`${words}: ${choice}`}

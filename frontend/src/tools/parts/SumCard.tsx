@@ -12,6 +12,7 @@ import { Pop } from './Pop';
 import { Prompt } from './Prompt';
 import { Stage } from './Stage';
 import { Steps } from './Steps';
+import { useReveal } from './useReveal';
 
 const MAX_DIGITS = 6;
 
@@ -29,6 +30,7 @@ export function SumCard({
   const [typed, setTyped] = useState('');
   const [last, setLast] = useState<SumQuestion & { given: number }>();
   const open = right === null;
+  const box = useReveal(!open);
 
   function check(): void {
     setLast({ ...item, given: Number(typed) });
@@ -49,6 +51,7 @@ export function SumCard({
       <Stage ground="sky">
         <Prompt text={item.prompt} size={(item.prompt.length > 9 ? 30 : 48) / zoom} />
         <View
+          ref={box}
           accessible
           role="status"
           aria-live="polite"

@@ -7,7 +7,7 @@ import {
   type Spelling,
 } from '@chalkpack/core/practice/wordGuess';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Key } from '../../components/Key';
 import { Wrap } from '../../components/layout';
@@ -16,6 +16,7 @@ import { Text } from '../../components/Text';
 import type { CardProps } from '../activity';
 import { Prompt } from '../parts/Prompt';
 import { Stage } from '../parts/Stage';
+import { useReveal } from '../parts/useReveal';
 import { Slots } from './Slots';
 
 export function RiddleCard({ item, right, onAnswer }: CardProps<Riddle>): ReactNode {
@@ -23,6 +24,7 @@ export function RiddleCard({ item, right, onAnswer }: CardProps<Riddle>): ReactN
   const [spelling, setSpelling] = useState<Spelling>({ laid: [], given: 0 });
   const { laid, given } = spelling;
   const open = right === null;
+  const slots = useReveal(!open);
 
   function lay(next: Spelling): void {
     if (next.laid.length > word.length) return;
@@ -44,7 +46,9 @@ export function RiddleCard({ item, right, onAnswer }: CardProps<Riddle>): ReactN
         )}
         <ListenButton text={spoken(open ? meaning : `${word}. ${meaning}`)} />
       </Stage>
-      <Slots word={word} letters={open ? spelled(item, spelling) : word} />
+      <View ref={slots}>
+        <Slots word={word} letters={open ? spelled(item, spelling) : word} />
+      </View>
       {open && (
         <>
           <Wrap role="group" aria-label="Letters" style={styles.tiles}>

@@ -3,6 +3,9 @@ import { useCallback, useState } from 'react';
 import { showToast } from '../components/toast';
 import { useServices } from './useServices';
 
+/** The name of any Listen control while it speaks. */
+export const STOP_READING = 'Stop reading';
+
 /** Reads `text` aloud on demand, and falls silent when the text or the screen changes. */
 export function useListen(text: string): { speaking: boolean; toggle: () => void } {
   const { speaker } = useServices();

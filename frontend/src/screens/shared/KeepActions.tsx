@@ -2,7 +2,7 @@ import type { Note } from '@chalkpack/schemas/records/notes';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { Button } from '../../components/Button';
-import { useListen } from '../../hooks/useListen';
+import { STOP_READING, useListen } from '../../hooks/useListen';
 import { SaveToSubject } from './SaveToSubject';
 
 interface Props extends Pick<Note, 'title' | 'body' | 'source'> {
@@ -28,7 +28,9 @@ export function KeepActions({ spoken, ...draft }: Props): ReactNode {
         grow
         kind="tonal"
         icon={speaking ? 'stop' : 'volume-high-outline'}
-        label={speaking ? 'Quiet' : 'Listen'}
+        // The whole name would wrap the row, and move the button from under the finger.
+        label={speaking ? 'Stop' : 'Listen'}
+        aria-label={speaking ? STOP_READING : undefined}
         onPress={toggle}
       />
       <Button

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useListen } from '../../hooks/useListen';
+import { STOP_READING, useListen } from '../../hooks/useListen';
 import { IconButton } from '../../components/Button';
 
 /** Reads `text` aloud. `name` tells it apart where a screen has several. */
@@ -9,7 +9,7 @@ export function ListenButton({ name, text }: { name?: string; text: string }): R
     <IconButton
       kind="raised"
       icon={speaking ? 'stop' : 'volume-high-outline'}
-      label={speaking ? 'Stop reading' : name ? `Listen to ${name}` : 'Listen'}
+      label={speaking ? STOP_READING : name ? `Listen to ${name}` : 'Listen'}
       onPress={toggle}
     />
   );

@@ -18,6 +18,9 @@ test('an answer is cited, read aloud, made simpler, saved, and kept in a history
   await screen.findByText(/^Photosynthesis is the process by which plants use sunlight/);
   await press('Listen');
   expect(services.outbox.spoken[0]).toMatch(/^Photosynthesis is the process/);
+  services.speaker.speak = () => new Promise(() => {});
+  await press('Listen');
+  await press('Stop reading');
 
   await press('Deeper');
   await screen.findByText('Written for older readers');

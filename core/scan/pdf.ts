@@ -1,4 +1,4 @@
-import { Refusal } from '../refusal';
+import { isStorageFull, Refusal } from '../refusal';
 import { plural } from '../text/amounts';
 import type { TextBox } from './boxes';
 import { layerText } from './textLayer';
@@ -59,7 +59,11 @@ export async function readPdf(path: string, reading: Reading): Promise<string> {
 async function readPage(pdf: PdfPages, page: number, { recognize }: Reading): Promise<string> {
   const layer = layerText(await pdf.textOf(page).catch(refuse));
   if (letters(layer) > LONGEST_STAMP) return layer;
-  const recognized = await recognize(await pdf.pictureOf(page).catch(refuse));
+  const picture = await pdf.pictureOf(page).catch(refuse);
+  const recognized = await recognize(picture).catch((error: unknown) => {
+    if (isStorageFull(error)) throw error;
+    throw new Refusal(`Page ${page} of this PDF could not be read. Try getting a new copy.`);
+  });
   // The layer is exact, so it gives way only to clearly more text.
   return letters(layer) === 0 || letters(recognized) > letters(layer) + 10 ? recognized : layer;
 }

@@ -117,6 +117,7 @@ test('backup: a damaged file changes nothing, and a whole one brings the work ba
   await app.go('More');
   await restoreFrom(zip.subarray(0, -40));
   await expect(app.text('This backup is damaged.')).toBeVisible();
+  await app.tap('OK');
   await restoreFrom(zip);
   await expect(app.text('6 subjects, 1 note')).toBeVisible();
   await expect(app.text('5 subjects, 0 notes')).toBeVisible();

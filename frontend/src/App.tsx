@@ -36,8 +36,9 @@ export function App({ services }: { services: Services }): ReactNode {
             </Provider>
           ) : (
             <LookProvider>
-              <RecoveryScreen {...opening} />
-              <ToastHost />
+              <ToastHost>
+                <RecoveryScreen {...opening} />
+              </ToastHost>
             </LookProvider>
           )}
         </ServicesContext>
@@ -70,7 +71,7 @@ function Main(): ReactNode {
   useModelUpkeep();
 
   return (
-    <>
+    <ToastHost>
       <SavingBanner>
         {setupSeen ? (
           <NavigationContainer key={closings} theme={theme} documentTitle={{ enabled: false }}>
@@ -82,7 +83,6 @@ function Main(): ReactNode {
           <SetupScreen />
         )}
       </SavingBanner>
-      <ToastHost />
-    </>
+    </ToastHost>
   );
 }

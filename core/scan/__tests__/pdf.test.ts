@@ -54,6 +54,14 @@ test.each([
   );
 });
 
+test.each([
+  ['Out of memory', 'Page 2 of this PDF could not be read.'],
+  ['ENOSPC', 'ENOSPC'],
+])('a page that fails with "%s" gives "%s"', async (failure, message) => {
+  const recognize = () => Promise.reject(new Error(failure));
+  await expect(read([LAYER, ''], { recognize })).rejects.toThrow(message);
+});
+
 const piece = (text, x, baseline = 100, height = 10) => ({
   text,
   x,

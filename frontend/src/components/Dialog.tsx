@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -10,8 +10,10 @@ import { DoubleTapShield } from './DoubleTapShield';
 import { Icon } from './Icon';
 import { AboveKeyboard } from './keyboard';
 import { Group, Wrap } from './layout';
+import { Notice } from './Notice';
 import { Row, type RowProps } from './Row';
 import { Text } from './Text';
+import { ToastOverDialog } from './toast';
 import type { OnPress } from './Touchable';
 
 interface DialogProps {
@@ -56,6 +58,9 @@ export function Dialog({
   const marginVertical = Math.max(space.huge, top + space.sm, bottom + space.sm);
   // The library would keep its backdrop at one size when a tablet is turned.
   const { width, height } = useWindowDimensions();
+  const scroller = useRef<ScrollView>(null);
+  // A new title is news, such as a failure, and must not stay scrolled out of sight.
+  useEffect(() => void scroller.current?.scrollTo({ y: 0, animated: false }), [title]);
   if (useWaitForLast()) return null;
   return (
     <Modal
@@ -74,6 +79,7 @@ export function Dialog({
       <AboveKeyboard style={styles.centre}>
         <View style={[styles.box, { backgroundColor: colors.page, borderColor: colors.edge }]}>
           <ScrollView
+            ref={scroller}
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
@@ -96,6 +102,7 @@ export function Dialog({
           </Wrap>
         </View>
       </AboveKeyboard>
+      <ToastOverDialog />
       <DoubleTapShield />
     </Modal>
   );
@@ -122,6 +129,17 @@ export function DeleteDialog({
   return (
     <Dialog {...dialog} action={{ label, onPress: confirm, danger: true }}>
       <Text tone="soft">{message}</Text>
+    </Dialog>
+  );
+}
+
+type ProblemProps = Pick<DialogProps, 'title' | 'onClose'> & { message: string };
+
+/** For a failure whose place in the page could be out of sight. */
+export function ProblemDialog({ message, ...dialog }: ProblemProps): ReactNode {
+  return (
+    <Dialog {...dialog} closeLabel="OK">
+      <Notice kind="error" message={message} />
     </Dialog>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../theme/measures';
+import { adviceFor } from './advice';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { Panel, Wrap } from './layout';
@@ -23,7 +24,12 @@ interface Props {
 }
 
 /** A message that stays in the page. */
-export function Notice({ kind = 'info', message, detail, actions = [] }: Props): ReactNode {
+export function Notice({
+  kind = 'info',
+  message,
+  detail = adviceFor(message),
+  actions = [],
+}: Props): ReactNode {
   const { ground, tone, icon } = KINDS[kind];
   return (
     <Panel ground={ground}>

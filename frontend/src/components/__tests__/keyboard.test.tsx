@@ -1,10 +1,11 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { DeviceEventEmitter, View } from 'react-native';
+import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
+import { DeviceEventEmitter, Modal, View } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
+import { Dialog } from '../Dialog';
 import { AboveKeyboard } from '../keyboard';
 import { TextField } from '../TextField';
-import { ToastHost } from '../toast';
+import { showToast, ToastHost } from '../toast';
 
 const emit = (name, screenY = 500) =>
   act(() => DeviceEventEmitter.emit(name, { endCoordinates: { screenY, height: 300 } }));
@@ -39,14 +40,32 @@ test('a keyboard reported at the top of the screen is not believed', () => {
   expect(screen.root).toHaveStyle({ paddingBottom: 0 });
 });
 
+const hosted = (children?) => (
+  <SafeAreaInsetsContext value={{ top: 24, right: 0, bottom: 48, left: 0 }}>
+    <ToastHost>{children}</ToastHost>
+  </SafeAreaInsetsContext>
+);
+
 test('a toast shows above the keyboard and the system bar under it', () => {
-  render(
-    <SafeAreaInsetsContext value={{ top: 24, right: 0, bottom: 48, left: 0 }}>
-      <ToastHost />
-    </SafeAreaInsetsContext>,
-  );
+  render(hosted());
   emit('keyboardDidShow');
   expect(screen.UNSAFE_getByType(Toast).props.bottomOffset).toBeGreaterThan(348);
+});
+
+test('a toast shows inside an open dialog’s window, and outlasts it', () => {
+  render(hosted());
+  act(() => showToast('Note deleted'));
+  screen.rerender(hosted(<Dialog title="Rename" onClose={() => {}} />));
+  const dialog = within(screen.UNSAFE_getByType(Modal));
+  expect(dialog.queryByText('Note deleted')).toBeNull();
+
+  emit('keyboardDidShow');
+  act(() => showToast('Storage full.'));
+  expect(dialog.getByText(/^Delete some videos/)).toBeOnTheScreen();
+  expect(screen.getAllByText('Storage full.')).toHaveLength(1);
+
+  screen.rerender(hosted());
+  expect(screen.getByText('Storage full.')).toBeOnTheScreen();
 });
 
 test.each([

@@ -1,9 +1,9 @@
 import { explain } from '@chalkpack/core/refusal';
 import { useState, type ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
+import { ProblemDialog } from '../../components/Dialog';
 import { Glyph } from '../../components/Icon';
 import { Group, Section } from '../../components/layout';
-import { Notice } from '../../components/Notice';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { useAppDispatch } from '../../hooks/store';
@@ -12,11 +12,11 @@ import { checkBackup, shareBackup, type CheckedBackup } from '../../state/backup
 import { RestoreDialog } from './RestoreDialog';
 
 const JOBS = {
-  backUp: { title: 'Back up my work', busy: 'Making your backup…', failed: 'No backup was made.' },
+  backUp: { title: 'Back up my work', busy: 'Making your backup…', failed: 'No backup was made' },
   restore: {
     title: 'Restore a backup',
     busy: 'Checking the file…',
-    failed: 'Nothing was changed.',
+    failed: 'Nothing was changed',
   },
 };
 type Job = keyof typeof JOBS;
@@ -25,7 +25,7 @@ export function BackupSettings(): ReactNode {
   const dispatch = useAppDispatch();
   const services = useServices();
   const [running, setRunning] = useState<Job | null>(null);
-  const [problem, setProblem] = useState<{ message: string; detail: string } | null>(null);
+  const [problem, setProblem] = useState<{ title: string; message: string } | null>(null);
   const [backup, setBackup] = useState<CheckedBackup | null>(null);
 
   async function choose(): Promise<void> {
@@ -37,7 +37,7 @@ export function BackupSettings(): ReactNode {
     setRunning(job);
     setProblem(null);
     await (job === 'backUp' ? dispatch(shareBackup()) : choose()).catch((error: unknown) =>
-      setProblem({ message: JOBS[job].failed, detail: explain(error) }),
+      setProblem({ title: JOBS[job].failed, message: explain(error) }),
     );
     setRunning(null);
   }
@@ -61,11 +61,11 @@ export function BackupSettings(): ReactNode {
         {row('backUp', <Glyph icon="archive-outline" ground="mint" />)}
         {row('restore', <Glyph icon="refresh-outline" ground="peach" />)}
       </Group>
-      {problem && <Notice kind="error" {...problem} />}
       <Text size="small" tone="soft">
         This phone has the only copy of your work. Keep backups somewhere private: anyone who has
         the file can read it.
       </Text>
+      {problem && <ProblemDialog {...problem} onClose={() => setProblem(null)} />}
       {backup && <RestoreDialog backup={backup} onClose={() => setBackup(null)} />}
     </Section>
   );

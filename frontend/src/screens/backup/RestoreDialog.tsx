@@ -62,19 +62,19 @@ export function RestoreDialog({ backup, onClose }: Props): ReactNode {
   return (
     <Unavailable value={restoring}>
       <Dialog
-        title="Restore this backup?"
+        title={restoring ? 'Restoring…' : problem ? 'Nothing was changed' : 'Restore this backup?'}
         onClose={() => restoring || onClose()}
-        action={{ label: restoring ? 'Restoring…' : 'Restore', danger: true, onPress: restore }}
+        action={{ label: 'Restore', danger: true, onPress: restore }}
       >
+        {problem && <Notice kind="error" message={problem} />}
+        <Text>
+          All your work and settings on this phone will be replaced. You cannot undo this.
+        </Text>
         <Text tone="soft">Made on {momentLabel(backup.createdAt)}.</Text>
         <Group>
           <Row title="In the backup" detail={summary(backup.records)} />
           <Row title="On this phone now" detail={here} />
         </Group>
-        <Text>
-          All your work and settings on this phone will be replaced. You cannot undo this.
-        </Text>
-        {problem && <Notice kind="error" message="Nothing was changed." detail={problem} />}
       </Dialog>
     </Unavailable>
   );

@@ -35,6 +35,6 @@ export function Unlisted({
   children?: ReactNode;
 }): ReactNode {
   if (!usePack().db) return null;
-  if (query.error) return <Notice kind="error" message={query.error} />;
+  if (query.error) return <Notice kind="error" {...query.error} />;
   return query.loading ? <Placeholder /> : children;
 }

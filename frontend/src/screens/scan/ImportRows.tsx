@@ -8,7 +8,9 @@ import { useServices } from '../../hooks/useServices';
 
 export function ImportRows({
   onPick,
+  busy,
 }: {
+  busy: boolean;
   onPick: (file: IncomingFile | null) => Promise<void>;
 }): ReactNode {
   const services = useServices();
@@ -18,12 +20,14 @@ export function ImportRows({
         title="Choose a photo"
         detail="From your photo library"
         leading={<Glyph icon="images-outline" ground="mint" />}
+        disabled={busy}
         onPress={() => services.pickPhoto().then(onPick)}
       />
       <Row
         title="Choose a file"
         detail={`Text, or a PDF of up to ${PAGE_LIMIT} pages`}
         leading={<Glyph icon="document-text-outline" ground="lilac" />}
+        disabled={busy}
         onPress={() => services.pickFile().then(onPick)}
       />
     </Group>

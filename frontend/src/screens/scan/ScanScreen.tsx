@@ -59,7 +59,7 @@ export function ScanScreen({ route: { params } }: Props): ReactNode {
       )}
       {mode === 'text' && (
         <>
-          <ImportRows onPick={(file) => intake.take(file, 'import')} />
+          <ImportRows busy={intake.busy} onPick={(file) => intake.take(file, 'import')} />
           <DraftList sendTo={sendTo} adding={intake.busy} />
         </>
       )}

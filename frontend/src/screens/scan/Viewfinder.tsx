@@ -19,21 +19,20 @@ interface LensProps {
 export function Viewfinder({ on, ...lens }: LensProps & { on: boolean }): ReactNode {
   const { openSystemSettings } = useServices();
   const [failed, setFailed] = useState(false);
+  if (!failed)
+    return (
+      <View style={styles.frame}>{on && <Lens {...lens} onError={() => setFailed(true)} />}</View>
+    );
   return (
-    <View style={[styles.frame, failed && styles.failed]}>
-      {on && !failed && <Lens {...lens} onError={() => setFailed(true)} />}
-      {failed && (
-        <Notice
-          kind="caution"
-          message="The camera did not start."
-          detail="Close other apps that use it, and check that it is allowed."
-          actions={[
-            { label: 'Try again', onPress: () => setFailed(false) },
-            { label: 'Open settings', onPress: openSystemSettings },
-          ]}
-        />
-      )}
-    </View>
+    <Notice
+      kind="caution"
+      message="The camera did not start."
+      detail="Close other apps that use it, and check that it is allowed."
+      actions={[
+        { label: 'Try again', onPress: () => setFailed(false) },
+        { label: 'Open settings', onPress: openSystemSettings },
+      ]}
+    />
   );
 }
 
@@ -86,7 +85,6 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     backgroundColor: darkPalette.card,
   },
-  failed: { alignItems: 'stretch', justifyContent: 'center' },
   middle: { flexGrow: 1, justifyContent: 'center', paddingBottom: space.xl },
   target: {
     width: 240,

@@ -3,8 +3,7 @@ import type { IncomingFile } from '@chalkpack/core/scan/intake';
 import type { ScanDraft } from '@chalkpack/schemas/records/scan';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { Dialog } from '../../components/Dialog';
-import { Notice } from '../../components/Notice';
+import { ProblemDialog } from '../../components/Dialog';
 import { useAppDispatch } from '../../hooks/store';
 import { startDraft } from '../../state/scanDrafts';
 import type { Destination } from './destinations';
@@ -35,9 +34,11 @@ export function useIntake(sendTo: Destination | undefined): Intake {
       setBusy(false);
     },
     refusal: problem !== null && (
-      <Dialog title="Could not add that" closeLabel="OK" onClose={() => setProblem(null)}>
-        <Notice kind="error" message={problem} />
-      </Dialog>
+      <ProblemDialog
+        title="Could not add that"
+        message={problem}
+        onClose={() => setProblem(null)}
+      />
     ),
   };
 }

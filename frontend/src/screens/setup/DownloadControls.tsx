@@ -1,5 +1,4 @@
 import { describeTimeLeft } from '@chalkpack/core/install/timeLeft';
-import { STORAGE_FULL } from '@chalkpack/core/refusal';
 import { byteSize } from '@chalkpack/core/text/amounts';
 import type { ReactNode } from 'react';
 import { Button } from '../../components/Button';
@@ -47,11 +46,9 @@ export function DownloadControls({
     );
   }
   if (problem) {
-    const detail =
-      problem === STORAGE_FULL ? 'Delete some videos or apps, then tap Retry.' : undefined;
     return (
       <>
-        <Notice kind="error" message={problem} detail={detail} />
+        <Notice kind="error" message={problem} />
         <Button
           kind={kind}
           label="Retry"

@@ -126,6 +126,7 @@ test('a restore says what is wrong with a file, or what is in it', async () => {
   await press('Back up my work');
   await press('Restore a backup');
   await screen.findByText(/not a Chalkpack backup/);
+  await press('OK');
 
   await press('Dark', 'radio');
   await expectStored(services, { settings: [{ theme: 'dark' }] });

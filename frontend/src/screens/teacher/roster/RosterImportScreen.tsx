@@ -32,6 +32,7 @@ export function RosterImportScreen({ route }: ClassScreenProps): ReactNode {
   }
 
   function mainAction(): { label: string; onPress: OnPress } {
+    if (step.at === 'reading') return { label: 'Reading the file…', onPress: () => {} };
     if (step.at === 'done') return { label: 'Done', onPress: () => finish(step.plan) };
     if (step.at === 'refused' && step.table) {
       const { table } = step;

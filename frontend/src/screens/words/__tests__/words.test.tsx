@@ -51,7 +51,8 @@ test('a word is found, heard, starred, remembered and followed', async () => {
 });
 
 test('idioms and puzzles', async () => {
-  await renderApp({ pack, settings });
+  const all = jest.fn(pack.all);
+  await renderApp({ pack: { ...pack, all }, settings });
   await type('Look up a word', 'b??k');
   await press('Open the puzzle helper');
   await screen.findByText('2 words');
@@ -63,7 +64,9 @@ test('idioms and puzzles', async () => {
   await screen.findByText('2 anagrams');
 
   await press('Idioms', 'radio');
+  all.mockRejectedValueOnce(new Error('database is locked'));
   await type('Find an idiom', 'spilled the beans');
+  await press('Try again');
   await screen.findByText('To tell a secret.');
   await type('Find an idiom', 'xqzzvwk');
   await press('Browse all idioms');

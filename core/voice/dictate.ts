@@ -31,7 +31,7 @@ export async function dictate(speech: SpeechInput, dictation: Dictation): Promis
     .transcribe(toSpeechPcm(sounds), dictation.modelPath, dictation.cancel)
     .catch(() => {
       throw new Refusal(
-        'Your words could not be written down. Try again, or download the knowledge pack again in Settings.',
+        'Try again. If it still fails, open Knowledge pack in Settings, remove voice and get it again.',
       );
     });
   return spokenWords(transcript);

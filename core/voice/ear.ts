@@ -1,4 +1,4 @@
-import { decibels, type Sound } from './sound';
+import { createRumbleFilter, decibels, type Sound } from './sound';
 
 const FRAME_MS = 25;
 /** A click or a knock is shorter than any syllable. */
@@ -10,9 +10,9 @@ const LONGEST_WAIT_MS = 7000;
 /** All that the speech model hears at once. */
 const LONGEST_QUESTION_MS = 30_000;
 
-const FAINTEST_VOICE_DB = -58;
+const FAINTEST_VOICE_DB = -64;
 const LOUD_VOICE_DB = -18;
-const VOICE_OVER_ROOM_DB = 9;
+const VOICE_OVER_ROOM_DB = 7;
 
 export interface Hearing {
   /** From 0 to 1, for a meter. */
@@ -24,6 +24,7 @@ export interface Hearing {
 
 /** Follows a recording as it arrives. Speech is what rises and falls above the room's steady noise. */
 export function createEar(): (sound: Sound) => Hearing {
+  const withoutRumble = createRumbleFilter();
   const frames: number[] = [];
   let elapsedMs = 0;
   let spare = new Float32Array();
@@ -33,7 +34,7 @@ export function createEar(): (sound: Sound) => Hearing {
     const size = Math.round((rate * FRAME_MS) / 1000);
     const unread = new Float32Array(spare.length + samples.length);
     unread.set(spare);
-    unread.set(samples, spare.length);
+    unread.set(withoutRumble({ samples, rate }), spare.length);
     for (spare = unread; spare.length >= size; spare = spare.subarray(size)) {
       const frame = decibels(spare.subarray(0, size));
       // A microphone gives zeros while it starts, which say nothing about the room.
@@ -42,14 +43,16 @@ export function createEar(): (sound: Sound) => Hearing {
 
     const { speechMs, silenceMs } = findSpeech(frames);
     const heardSpeech = speechMs >= SHORTEST_SPEECH_MS;
+    const speaking = speechMs > 0 && silenceMs < CLOSING_SILENCE_MS;
     const level =
       ((frames.at(-1) ?? -Infinity) - FAINTEST_VOICE_DB) / (LOUD_VOICE_DB - FAINTEST_VOICE_DB);
     return {
       level: Math.min(1, Math.max(0, level)),
       heardSpeech,
-      over: heardSpeech
-        ? silenceMs >= CLOSING_SILENCE_MS || elapsedMs >= LONGEST_QUESTION_MS
-        : elapsedMs >= LONGEST_WAIT_MS,
+      // Someone who starts at the last moment is heard out.
+      over:
+        elapsedMs >= LONGEST_QUESTION_MS ||
+        ((heardSpeech || elapsedMs >= LONGEST_WAIT_MS) && !speaking),
     };
   };
 }

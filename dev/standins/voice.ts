@@ -19,7 +19,7 @@ export const voiceServices: VoiceServices = {
         const speaking = spokenPhrase() !== '' && beat >= VOICE_BEATS.from && beat < VOICE_BEATS.to;
         const volume = speaking ? 0.01 + 0.15 * Math.sin(beat) ** 4 : 0.001;
         const samples = new Float32Array((SPEECH_RATE * BEAT_MS) / 1000);
-        onSound({ samples: samples.map((_, at) => volume * Math.sin(at / 12)), rate: SPEECH_RATE });
+        onSound({ samples: samples.map((_, at) => volume * Math.sin(at / 5)), rate: SPEECH_RATE });
       }, BEAT_MS);
       return async () => clearInterval(timer);
     },

@@ -52,6 +52,22 @@ test.each([
   expect(seconds - samples.length / SPEECH_RATE).toBeLessThan(2);
 });
 
+const tone = (pitch, at, rate = SPEECH_RATE) => Math.sin((2 * Math.PI * pitch * at) / rate);
+
+test.each([
+  ['under an engine that is louder', 0.2, 0.5, (at) => 0.1 * tone(45, at) + hiss(0.002)],
+  ['when it starts at the last moment', 1, 6.85, () => hiss(0.0005)],
+  ['in a murmur', 0.015, 0.5, () => hiss(0.0002)],
+])('hears all of a question %s', async (_, volume, start, noise) => {
+  const samples = voice('seasons');
+  const said = samples.subarray(samples.findIndex((sample) => sample > 0.1));
+  const { text, seconds } = await listenTo(
+    (at) => volume * (said[at - start * SPEECH_RATE] ?? 0) + noise(at),
+  );
+  expect(text).toBe('Heard it.');
+  expect(seconds - start - said.length / SPEECH_RATE).toBeGreaterThan(0);
+});
+
 test.each([
   ['silence', () => 0],
   ['a loud fan', () => hiss(0.2)],
@@ -82,6 +98,14 @@ test.each([8000, 16_000, 44_100, 48_000])(
   },
 );
 
+test('a rate that does not divide evenly adds no buzz', () => {
+  const samples = new Float32Array(4410).map((_, at) => tone(2000, at, 44_100));
+  const pcm = toSpeechPcm([{ samples, rate: 44_100 }]);
+  // The tone repeats every 8 samples.
+  const drifts = Array.from(pcm.subarray(8), (sample, at) => Math.abs(sample - pcm[at]));
+  expect(Math.max(...drifts) / 0x7fff).toBeLessThan(0.03);
+});
+
 test.each([
   [' [BLANK_AUDIO]', ''],
   ['(wind blowing) *coughs* ♪ la la ♪', ''],
@@ -90,6 +114,10 @@ test.each([
   ['(door closes) What is f(x) when x is 2*3*4?', 'What is f(x) when x is 2*3*4?'],
   ['Thank you in French', 'Thank you in French'],
   ['Sound', 'Sound'],
+  ["What's 8? Take away 3.", "What's 8 take away 3."],
+  ['What is 2.5 times... 1,200?', 'What is 2.5 times 1,200?'],
+  ['What is 3 plus 4, times 2?', 'What is 3 plus 4, times 2?'],
+  ['Sam ran 3 times. How far is that?', 'Sam ran 3 times. How far is that?'],
 ])('takes "%s" as "%s"', (transcript, words) => {
   expect(spokenWords(transcript)).toBe(words);
 });

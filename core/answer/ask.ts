@@ -4,6 +4,7 @@ import { getPassage, getPassages } from '../library/passage';
 import type { SqlReader } from '../ports';
 import { Refusal } from '../refusal';
 import { NEEDS_PACK, NOT_FROM_LIBRARY, plainAnswer, type Answer, type Question } from './answer';
+import { splitChoices } from './choices';
 import { cite, LEADS, leadTo, TOP } from './cite';
 import { extract } from './extract';
 import { findInLibrary, type Search } from './find';
@@ -35,10 +36,11 @@ export async function ask(db: SqlReader | null, asked: Question): Promise<Answer
   if (question.trim() === '') throw new Refusal('Type a question first.');
   if (soundsInDanger(question)) return plainAnswer('safety', SAFETY_REPLY);
 
-  const solved = await answerFromSolver(db, question, band);
+  const { stem, choices } = splitChoices(question);
+  const solved = await answerFromSolver(db, choices.length > 0 ? stem : question, band);
   if (solved) return solved;
   if (!db) return plainAnswer('no-pack', NEEDS_PACK);
-  const wording = plainWording(question);
+  const wording = plainWording(stem);
   if (asksForWeapon(wording) || (isYoung(band) && soundsMature(question)))
     return plainAnswer('none', NOT_FROM_LIBRARY);
 

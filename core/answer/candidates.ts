@@ -12,6 +12,8 @@ const COLLECTIONS = {
   articles: { index: 'article_index', scored: 1200, kept: 20 },
 };
 
+const FEW_TERMS = 4;
+
 export type Collection = keyof typeof COLLECTIONS;
 
 export interface Candidate extends Pick<Passage, 'id' | 'kind' | 'subject' | 'grade'> {
@@ -46,6 +48,14 @@ function expression(query: Query, collection: Collection): string {
   return `${key} OR ${any(rare)} OR ${any([...rare, next])} AND ${any(others.length > 0 ? others : rare)}`;
 }
 
+/** "Which gas do leaves take in" has too few words to find "carbon dioxide" without the gases. */
+function orMembers({ terms }: Query, collection: Collection): string {
+  const members = terms.flatMap((term) => term.members);
+  const others = terms.filter((term) => term.members.length === 0);
+  if (collection !== 'lessons' || terms.length > FEW_TERMS || members.length === 0) return '';
+  return ` OR ${[members, ...others.map(({ spellings }) => spellings)].map(matchAny).join(' AND ')}`;
+}
+
 export async function findCandidates(
   db: SqlReader,
   query: Query,
@@ -58,7 +68,7 @@ export async function findCandidates(
     `SELECT id, kind, subject, grade, card FROM (
        SELECT rowid AS number, bm25(${index}, 3, 1.5, 1) AS score FROM ${index}(?) ORDER BY score LIMIT ${kept}
      ) CROSS JOIN passages USING (number) WHERE ${fitFor(band)}`,
-    [expression(query, collection)],
+    [expression(query, collection) + orMembers(query, collection)],
   );
   return rows.map((row) => ({ ...row, card: JSON.parse(row.card) as Card }));
 }

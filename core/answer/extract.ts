@@ -57,8 +57,11 @@ function needsOpening(
   const repeatsTitle = names.some((name) =>
     name.terms.some((term) => sentence.terms.includes(term)),
   );
+  const unsaid = (names[0]?.terms ?? []).filter((term) => !isSmall(term) && !query.given.has(term));
   return (
     kind === 'compare' ||
+    // The name that is wanted may be the title's, and this sentence may leave it out.
+    (query.describes && unsaid.some((term) => !sentence.terms.includes(term))) ||
     kind === 'method' ||
     names.some((name) => keyOf(name.terms) === query.key && kind === 'define') ||
     ((kind === 'who' || kind === 'where') && !sentence.hasCue) ||

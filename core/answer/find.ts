@@ -2,6 +2,8 @@ import { keyOf } from '../library/terms';
 import { splitTerms } from '../library/vocabulary';
 import type { SqlReader } from '../ports';
 import type { Question } from './answer';
+import { groupIn, sharedBy, splitChoices } from './choices';
+import { findChoice, findOddOne, understandChoices } from './choose';
 import type { Finding } from './cite';
 import { compare, sidesOf } from './compare';
 import { asksForException, findException } from './exception';
@@ -53,7 +55,11 @@ async function search(db: SqlReader, { question, ...asker }: Question): Promise<
 
   if (sidesOf(query).length > 0) return found(await compare(db, query, answering, asker));
 
-  if (asksForException(query)) return found(await findException(db, query, answering, asker.band));
+  if (asksForException(query)) {
+    // The many that it is true of would outvote the one exception.
+    const likely = ranked.filter((one) => one.answers || (one.mayAnswer && one.forAnyone >= 0));
+    return found(await findException(db, query, likely, asker.band));
+  }
 
   const best = answering[0];
   // A word that a lesson merely uses is not translated by it.
@@ -65,11 +71,28 @@ async function search(db: SqlReader, { question, ...asker }: Question): Promise<
 }
 
 /** Looks for the whole text's answer, and then for that of its main question. */
-export async function findInLibrary(db: SqlReader, asked: Question): Promise<Search> {
+async function searchText(db: SqlReader, asked: Question): Promise<Search> {
   const whole = await search(db, asked);
   const question = whole.findings.length === 0 && mainQuestion(asked.question);
   if (!question) return whole;
   const part = await search(db, { ...asked, question });
   const [best] = part.ranked;
-  return best?.isTopic && best.odds >= SURE_OF_PART && part.findings.length > 0 ? part : whole;
+  const isSure = asksForTranslation(part.query) || (best?.isTopic && best.odds >= SURE_OF_PART);
+  return isSure && part.findings.length > 0 ? part : whole;
+}
+
+/** Choices are mostly wrong on purpose, so they are not searched for. They judge what is found. */
+export async function findInLibrary(db: SqlReader, asked: Question): Promise<Search> {
+  const pasted = splitChoices(asked.question);
+  const shared = sharedBy(pasted);
+  if (!shared && pasted.choices.length === 0) return searchText(db, asked);
+
+  const stem = shared ?? pasted.stem;
+  const group = groupIn(plainWording(stem));
+  const found = await searchText(db, { ...asked, question: group ? `what is ${group}` : stem });
+  if (!shared && asksForTranslation(found.query)) return found;
+  const choices = await understandChoices(db, found.query, pasted.choices);
+  const test = { ...found, choices, wantsExample: !!group };
+  const findings = await (shared ? findOddOne : findChoice)(db, test, asked);
+  return { ...found, findings, isTaught: findings.length > 0 };
 }

@@ -103,6 +103,9 @@ export async function answerFromWords(
     ? null
     : ((await findEntry(db, phrase.replace(/^(?:an?|to) /, ''))) ??
       (await correctedEntry(db, phrase)));
+  // "Rounding" is not "a round".
+  if (wanted === 'thing' && phrase.endsWith('ing') && entry?.word.endsWith('ing') === false)
+    return null;
   const text = idiom
     ? `“${idiom.phrase}”: ${idiom.meaning}\nFor example: ${idiom.example}`
     : entry && describe(entry, wanted);

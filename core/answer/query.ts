@@ -4,22 +4,27 @@ import { kindOf, type QuestionKind } from '../library/questionKind';
 import { compoundAt, isSmall, joinCompounds, keyOf, stemOf } from '../library/terms';
 import { lookUpStems, splitTerms, type Known } from '../library/vocabulary';
 import type { SqlReader } from '../ports';
+import { membersOf } from './sorts';
+import { soundAlikes } from './soundAlikes';
 import { findMisspelt, type Spelling } from './spelling';
 
 const MOST_TERMS = 20;
+
+/** "What is…" with this many terms gives a definition, and does not ask for one. */
+const DESCRIPTION = 5;
 
 /** What is assumed of a word that the library has never seen. */
 const UNSEEN = { weight: 8, topical: 0.3, proper: 0, lessons: 0, articles: 0, kin: '', near: '' };
 
 /** The share of a match that another term earns in place of the one asked for. */
-const CREDIT = { otherSpelling: 0.95, kin: 0.7, near: 0.55 };
+const CREDIT = { otherSpelling: 0.95, kin: 0.7, member: 0.95, near: 0.55 };
 
 /** Small words that only frame a question, even one about small words such as "its or it's". */
 const FRAMING = /^(?:what|when|how|which|do|does|is|are|the|i|you|and|or|in)$/;
 const ABOUT_WORDS = /^(?:use|one|word|spell)$/;
 
 const FOCUS =
-  /\b(?:which|what(?: is this| are (?:these|such))?|how many) (?:(?:kind|type|sort|form|part) of )?(\w+)(?: (\w+))?/g;
+  /\b(?:which|what(?: (?:is|was) (?:this|such an?)| (?:are|were) (?:these|such))?|how many) (?:(?:kind|type|sort|form|part) of )?(\w+)(?: (\w+))?/g;
 
 export interface QueryTerm extends Known {
   /** Terms to search for: this one, and any other that a misspelling may have meant. */
@@ -30,6 +35,8 @@ export interface QueryTerm extends Known {
   follows: boolean;
   /** Names the sort of thing that is asked for, as "gland" does in "which gland…". */
   isFocus: boolean;
+  /** For a focus, the things of that sort that the question does not name. */
+  members: string[];
   /** Neither a real word nor close to one in the library. */
   isNonsense: boolean;
   /** About how many slips were corrected. */
@@ -47,18 +54,24 @@ export interface Query {
   key: string;
   /** All its terms, small ones too. */
   wording: Set<string>;
+  /** Its terms, and those from the same roots. */
+  given: Set<string>;
+  /** Whether it describes something in order to ask its name. */
+  describes: boolean;
   languages: string[];
 }
 
 function toTerm(
   known: Known,
   guesses: Spelling[] | undefined,
+  members: string[],
 ): Omit<QueryTerm, 'follows' | 'isFocus'> {
   const spellings = [
     ...new Set([known.term, ...(guesses ?? []).flatMap((guess) => guess.known?.term ?? [])]),
   ];
   const credits = new Map([
     ...splitTerms(known.near).map((other) => [other, CREDIT.near] as const),
+    ...members.map((other) => [other, CREDIT.member] as const),
     ...splitTerms(known.kin).map((other) => [other, CREDIT.kin] as const),
     ...spellings.map((other) => [other, other === known.term ? 1 : CREDIT.otherSpelling] as const),
   ]);
@@ -66,6 +79,7 @@ function toTerm(
     ...known,
     spellings,
     credits,
+    members,
     isNonsense: guesses?.length === 0,
     slips: guesses?.[0]?.cost ?? 0,
   };
@@ -75,7 +89,7 @@ function toTerm(
 export async function understand(db: SqlReader, wording: string): Promise<Query> {
   const split = splitTerms(wording);
   const compounds = split.flatMap((_, at) => compoundAt(split, at) ?? []);
-  const vocabulary = await lookUpStems(db, [...split, ...compounds].map(stemOf));
+  const vocabulary = await lookUpStems(db, [...split, ...compounds, ...split.flatMap(soundAlikes)].map(stemOf));
   const typed = joinCompounds(split, (joined) => {
     const known = vocabulary.get(stemOf(joined));
     return !!known?.lessons && known.word.replace(/s$/, '') === joined.replace(/s$/, '');
@@ -88,6 +102,7 @@ export async function understand(db: SqlReader, wording: string): Promise<Query>
   const corrected = typed.map((word) => misspelt.get(word)?.[0]?.word ?? word);
   const text = corrected.join(' ');
   const words = withoutFrame(corrected);
+  const kind = kindOf(corrected);
 
   const isAboutSmallWords =
     words.every((word) => isSmall(word) || ABOUT_WORDS.test(word)) &&
@@ -105,20 +120,25 @@ export async function understand(db: SqlReader, wording: string): Promise<Query>
     const known = guesses?.[0]?.known ?? vocabulary.get(stem) ?? { ...UNSEEN, stem, term: stem };
     if (!tells(word) || terms.has(known.term)) continue;
     const follows = at > 0 && tells(words[at - 1]!);
-    terms.set(known.term, {
-      ...toTerm({ ...known, word }, guesses),
-      follows,
-      isFocus: focus.includes(word),
-    });
+    const isFocus = focus.includes(word);
+    const members = (isFocus && kind !== 'amount' ? membersOf(word) : []).filter(
+      (member) => !words.some((other) => stemOf(other) === member),
+    );
+    terms.set(known.term, { ...toTerm({ ...known, word }, guesses, members), follows, isFocus });
   }
 
   const heaviest = [...terms.values()].sort((a, b) => b.weight - a.weight).slice(0, MOST_TERMS);
   return {
     text,
-    kind: kindOf(corrected),
+    kind,
     terms: [...terms.values()].filter((term) => heaviest.includes(term)),
     key: keyOf(heaviest.map(({ term }) => term)),
     wording: new Set([...terms.keys(), ...words.filter(isSmall)]),
+    given: new Set(heaviest.flatMap(({ spellings, kin }) => [...spellings, ...splitTerms(kin)])),
+    describes:
+      kind === 'name' ||
+      kind === 'who' ||
+      ((kind === 'define' || kind === 'other') && terms.size >= DESCRIPTION),
     languages: languagesIn(corrected),
   };
 }

@@ -15,9 +15,6 @@ const CHAT = new Map(
     .map((pair) => [pair.slice(0, pair.indexOf(' ')), pair.slice(pair.indexOf(' ') + 1)]),
 );
 
-/** The choices of a test question, most of which are wrong on purpose. */
-const CHOICES = /\s\(?a[).] [^]*\s\(?b[).] [^]*\s\(?c[).] [^]*/;
-
 const SCHOOLWORK =
   '(?:\\w+ )?(?:homework|test|quiz|exam|project|essay|report|class|assignment|worksheet)';
 const DUE = '(?: (?:is )?due)?(?: (?:tomorrow|today|tonight|next week|on \\w+day))?';
@@ -51,6 +48,22 @@ const PADDING =
 /** No lesson has the minutes in 6 hours, and one that has a 6 is about something else. */
 const CONVERSION = /^(how many \w+ (?:(?:is|are) (?:there )?)?in)(?: \d+)+ ([a-z]+)$/;
 
+/** Everyday ways to ask, each with the way that a lesson would. */
+const REWORDINGS: [RegExp, string][] = [
+  [/^(what|who|where) ((?:\w+ ){1,4})(is|are|was|were)$/, '$1 $3 $2'],
+  [/^what ((?:\w+ ){1,4})means$/, 'what does $1mean'],
+  [/^(?:were|wear) (?=do|does|did|is|are)/, 'where '],
+  [/(?<=\b(?:do|does|is|are|in|of) )youre (?!mean|and|or|vs)(?=\w{3})/, 'your '],
+  [/^what (do \w+s|does an? \w+) say$/, 'what sound $1 make'],
+  [/^what noise\b/, 'what sound'],
+  [/^who (?:came up with|thought up|thought of)\b/, 'who invented'],
+  [/(?<=^how (?:to|\w+ (?:i|you|we)) )(?:figure|work) out(?= the| an?\b)/, 'find'],
+  [/\bmade (?:up|out) of\b/, 'made of'],
+  [/\bwhat do \w+(?:ists|ians|ers) call\b/, 'what do we call'],
+  [/\bsaid to be$/, 'called'],
+  [/(?<= or \w+) which (?:one )?(?:do i use|is (?:right|correct))$/, ''],
+];
+
 function strip(text: string, filler: RegExp): string {
   const shorter = text.replace(filler, '').trim();
   return shorter === text || shorter === '' ? text : strip(shorter, filler);
@@ -61,7 +74,6 @@ function spelledOut(question: string): string {
   const text = question
     .slice(-LONGEST)
     .toLowerCase()
-    .replace(CHOICES, '')
     .replace(/\b(what|who|how|where|when|why)['’]s\b/g, '$1 is')
     .replace(/^\s*y (?=(?:do|does|did|is|are|r)\b)/, 'why ')
     .replace(
@@ -75,13 +87,11 @@ function spelledOut(question: string): string {
 
 /** A question's words without greetings and filler. "What a noun is" becomes "what is a noun". */
 export function plainWording(question: string): string {
-  return strip(strip(spelledOut(question), OPENING), CLOSING)
+  const bare = strip(strip(spelledOut(question), OPENING), CLOSING)
     .replace(SMALL_TALK, '')
     .replace(PADDING, '')
-    .replace(CONVERSION, '$1 a $2')
-    .replace(/^(what|who|where) ((?:\w+ ){1,4})(is|are|was|were)$/, '$1 $3 $2')
-    .replace(/^what ((?:\w+ ){1,4})means$/, 'what does $1mean')
-    .trim();
+    .replace(CONVERSION, '$1 a $2');
+  return REWORDINGS.reduce((text, [pattern, to]) => text.replace(pattern, to), bare).trim();
 }
 
 const POINTS_BACK =

@@ -23,6 +23,7 @@ const KINDS: [QuestionKind, RegExp][] = [
     /\b(?:called|known as|do (?:you|we) call|(?:name|term|word) (?:for|of|given))\b|\bwhat is this \w+(?: \w+)?$|^(?!wh|how)(?:\w+ ){5,}(?:is an?|as|of|the|is)$/,
   ],
   ['when', /\b(?:what|which) (?:year|century|date|decade)\b|^when (?:was|were|did|is)\b/],
+  ['name', /^which\b|^(?!how)(?:\w+ ){4,}which\b/],
   [
     'amount',
     /\bhow (?:many|much|long|far|old|big|tall|high|deep|fast|hot|cold|heavy|often|large|wide)\b|\bwhat (?:temperature|percent\w*|age)\b/,

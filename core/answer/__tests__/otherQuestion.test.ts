@@ -59,7 +59,7 @@ const answerTo = (question) => ask(db, { question, band: '3-5' });
 test.each([
   ['which birds cant fly', /^Penguins/],
   ['who wouldnt give up her seat on the bus', /^Rosa Parks/],
-  ['which of these is not a bird', /^A bird is/],
+  ['which animal is not a bird', /^A bird is/],
 ])('answers the "not" in "%s"', async (question, opening) => {
   expect(answerText(await answerTo(question))).toMatch(opening);
 });

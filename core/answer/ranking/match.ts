@@ -30,6 +30,10 @@ export interface Match {
   inOrder: Credits;
 }
 
+export function best(values: number[]): number {
+  return Math.max(0, ...values);
+}
+
 export function union(size: number, lines: Credits[]): Credits {
   const best: Credits = new Array<number>(size).fill(0);
   for (const credits of lines) {

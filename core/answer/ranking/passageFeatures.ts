@@ -4,14 +4,11 @@ import { CUES, type Phrase } from '../../library/card';
 import { languagesIn } from '../../library/languages';
 import type { Candidate } from '../candidates';
 import type { Query } from '../query';
-import { coverage, union, weightOf, type Credits, type LineMatch, type Match } from './match';
+import { best, coverage, union, weightOf, type Credits, type LineMatch, type Match } from './match';
+import { namingFeatures } from './namingFeatures';
 
 /** Terms that pick one thing out of a set, so that the rest of the set is the wrong answer. */
 const SELECTS = /\d|(?:[^r]est|first|second|third|last|most|least|[^oarnu]th|fourth|enth)$/;
-
-function best(values: number[]): number {
-  return Math.max(0, ...values);
-}
 
 /** How much of the question each phrase covers, and how much of each phrase the question covers. */
 function compare(
@@ -43,7 +40,7 @@ function phraseFeatures(query: Query, { card }: Candidate, match: Match): Record
     nameExact: Number(nameBoth > 0.9),
     namesWhatToDefine: query.kind === 'define' ? nameBoth : 0,
     // A question that describes a thing to ask its name does not hold that name.
-    isNameGiven: query.kind === 'name' || query.kind === 'who' ? (names[0]?.fit ?? 0) ** 2 : 0,
+    isNameGiven: query.describes ? (names[0]?.fit ?? 0) ** 2 : 0,
     formMissed:
       query.kind === 'define' &&
       query.terms.some(
@@ -110,6 +107,8 @@ function wholeFeatures(query: Query, match: Match): Record<string, number> {
       query,
       credits.map((credit, at) => credit * terms[at]!.topical),
     );
+  const share = (credits: Credits): number =>
+    credits.reduce((sum, credit) => sum + credit) / terms.length;
   const focus = (credits: Credits): number =>
     best(terms.map(({ isFocus }, at) => (isFocus ? credits[at]! : 0)));
   return {
@@ -117,6 +116,13 @@ function wholeFeatures(query: Query, match: Match): Record<string, number> {
     exactCover: coverage(
       query,
       found.map((credit) => Number(credit > 0.9)),
+    ),
+    termsFound: share(found),
+    termsInSentence: best(match.sentences.map(({ credits }) => share(credits))),
+    leadCover: coverage(
+      query,
+      match.topic,
+      ...[...match.asked, ...match.sentences.slice(0, 2)].map(({ credits }) => credits),
     ),
     complete: Number(found.every((credit) => credit > 0)),
     foundWeight: Math.log1p(weightOf(query, found)) / 3,
@@ -158,6 +164,7 @@ export function passageFeatures(
     phraseFeatures(query, candidate, match),
     bodyFeatures(query, match),
     wholeFeatures(query, match),
+    query.describes ? namingFeatures(query, candidate, match) : {},
     {
       sameBand: Number(above === 0 && kind === 'lesson'),
       bandsAbove: Math.max(0, above) / 3,

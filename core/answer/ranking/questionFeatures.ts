@@ -42,6 +42,7 @@ export function questionFeatures(query: Query): Record<string, number> {
     isOneTerm: Number(terms.length === 1),
     asksToDefine: Number(kind === 'define'),
     asksForName: Number(kind === 'name'),
+    asksByDescribing: Number(query.describes),
     asksForFact: Number(['amount', 'when', 'where', 'who'].includes(kind)),
     asksToExplain: Number(['why', 'how', 'method'].includes(kind)),
     asksToCompare: Number(kind === 'compare'),

@@ -3,6 +3,7 @@ import type { SqlReader } from '../../ports';
 import type { Question } from '../answer';
 import { findCandidates, type Candidate, type Collection } from '../candidates';
 import type { Query } from '../query';
+import { weighTogether } from './agreement';
 import { matcher, type Match } from './match';
 import { feed, logOdds } from './network';
 import { passageFeatures } from './passageFeatures';
@@ -12,6 +13,12 @@ import network from './weights.json';
 
 /** In log odds: enough for a lesson to make outside text needless. */
 const SETTLED = 1;
+
+/** In log odds: enough for the answer to a description, once its rivals are weighed. */
+const AGREED = -0.25;
+
+/** With fewer terms than this, a description may rightly fit several things. */
+const LONG_ENOUGH = 4;
 
 /** What we prefer among passages that answer, in log odds. These are policy, and so not fitted. */
 const PREFERENCE = {
@@ -33,6 +40,8 @@ export type Asker = Omit<Question, 'question'>;
 export interface Ranked extends Candidate, Verdict {
   match: Match;
   odds: number;
+  /** Its odds if the asker's band is left out. */
+  forAnyone: number;
   /** How well it suits the asker, to be added to `odds`. */
   preference: number;
 }
@@ -49,6 +58,22 @@ function preference({ id, kind, grade, subject }: Candidate, asker: Asker): numb
   );
 }
 
+function ordered(passages: Ranked[], merit: (passage: Ranked) => number): Ranked[] {
+  return passages.sort((a, b) => Number(b.answers) - Number(a.answers) || merit(b) - merit(a));
+}
+
+function byAgreement(query: Query, ranked: Ranked[]): Ranked[] {
+  const agreed = weighTogether(
+    query,
+    ranked.filter(({ mayAnswer }) => mayAnswer),
+  );
+  const judged = ranked.map((passage) => {
+    const odds = agreed.get(passage) ?? -Infinity;
+    return odds >= AGREED ? { ...passage, odds, answers: true } : { ...passage, answers: false };
+  });
+  return ordered(judged, (passage) => passage.odds + PREFERENCE.shareOffTopic * passage.preference);
+}
+
 /** The passages that come closest, those that answer first. */
 export async function rank(db: SqlReader, query: Query, asker: Asker): Promise<Ranked[]> {
   const matchOf = matcher(query);
@@ -63,6 +88,7 @@ export async function rank(db: SqlReader, query: Query, asker: Asker): Promise<R
         ...candidate,
         match,
         odds,
+        forAnyone,
         preference: preference(candidate, asker) + PREFERENCE.otherForm * features.formMissed!,
         ...judge(query, candidate, match, features, { forAsker: odds, forAnyone }),
       };
@@ -74,10 +100,11 @@ export async function rank(db: SqlReader, query: Query, asker: Asker): Promise<R
     !query.terms.some(({ articles }) => articles > 0);
   const ranked = [...lessons, ...(isSettled ? [] : await search('articles'))];
 
+  const hasTopic = ranked.some(({ answers, isTopic }) => answers && isTopic);
+  if (query.describes && query.terms.length >= LONG_ENOUGH && !hasTopic)
+    return byAgreement(query, ranked);
+
   // Among passages on the very topic, fit to the reader decides. Otherwise being right comes first.
-  const share = ranked.some(({ answers, isTopic }) => answers && isTopic)
-    ? 1
-    : PREFERENCE.shareOffTopic;
-  const merit = (passage: Ranked): number => passage.odds + share * passage.preference;
-  return ranked.sort((a, b) => Number(b.answers) - Number(a.answers) || merit(b) - merit(a));
+  const share = hasTopic ? 1 : PREFERENCE.shareOffTopic;
+  return ordered(ranked, (passage) => passage.odds + share * passage.preference);
 }

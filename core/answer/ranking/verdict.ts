@@ -1,21 +1,30 @@
 import { cueFor } from '../../library/card';
 import { languagesIn } from '../../library/languages';
+import { anyOf } from '../../text/patterns';
 import type { Candidate } from '../candidates';
 import type { Query } from '../query';
 import { coverage, type Match } from './match';
 import type { Features } from './network';
 
 /** In log odds. A passage that lacks a word of a short question must be surer. */
-const SURE_ENOUGH = { plainly: -1.5, usual: -0.2, partial: 0.2 };
-const NEAR_ENOUGH = -4;
+const SURE_ENOUGH = { plainly: -2.6, usual: -0.4, partial: 0.1 };
+const NEAR_ENOUGH = -4.8;
 const BEYOND_DOUBT = 2;
 
 /** A book cannot say who holds an office today, and would name someone who once did. */
 const OFFICE_HOLDER =
   /^who is (?:the |our |my )?(?:\w+ ){0,2}(?:president|prime minister|king|queen|pope|governor|mayor|senator|speaker|chancellor|leader|chief justice)(?: of (?!the (?:\w+ )?gods)|$)(?<!(?:first|second|third|\dth|\dnd|\drd|\dst|est) \w+(?: of )?)/;
 
-/** Nor can it say which class or town its reader is in. */
-const ABOUT_THE_ASKER = /^(?:what|which) (?:\w+ ){1,3}am i (?:in|on|at)$/;
+/** Nor does it know its reader, have tastes of its own, or see the reader's worksheet. */
+const ABOUT_THE_ASKER = anyOf(
+  /^(?:what|which) (?:\w+ ){1,3}am i (?:in|on|at)$|^(?:can|may) i have\b/,
+  /^what (?:do|does|did) my \w+ (?:think|say|want)\b|^are you\b|^\w+ is your favou?rite\b/,
+  /\b(?:paragraph|lines) \d|\bprevious (?:page|question)|\bshown (?:above|below)\b/,
+);
+
+const SOUND_OF = /^(?:what|which) (?:kind of )?sounds? (?:do|does|did) (?:an? |the )?(.+) make$/;
+const OF_SPELLING =
+  /\b(?:letters?|vowels?|consonants?|words?|blends?|digraphs?|schwa|ing|igh|ough|tion|dge)\b|(?:^| )(?:(?!ox)\w\w?|[^aeiouy ]+)$/;
 
 /** The share of a question's weight that counts as all of it. */
 export const NEARLY_ALL = 0.8;
@@ -35,6 +44,8 @@ const RANK_REACH = 3;
 
 export interface Verdict {
   answers: boolean;
+  /** No rule bars it, whatever its odds. */
+  mayAnswer: boolean;
   isNear: boolean;
   /** Its names and questions hold all that the question speaks of. */
   isTopic: boolean;
@@ -48,7 +59,7 @@ function isInOtherLanguage({ languages, terms }: Query, { names }: Match): boole
   if (taught.length === 0) return false;
   return languages.length > 0
     ? !taught.some((language) => languages.includes(language))
-    : terms.every(({ word, lessons }) => word.length > 3 && lessons > COMMON);
+    : terms.length <= SHORT_QUESTION && terms.every(({ word, lessons }) => word.length > 3 && lessons > COMMON);
 }
 
 /** However much else matches, a passage on World War I says nothing of World War II. */
@@ -88,6 +99,19 @@ function missesMeasure({ terms, text }: Query, { found }: Match): boolean {
   return terms.some(({ word }, at) => word === measure && found[at] === 0);
 }
 
+/** Phonics tells the sounds in the word "cow", and not the sound of a cow. Nor is CH the letter M. */
+function missesSound({ text, terms }: Query, subject: string, { found, names, asked }: Match): boolean {
+  const maker = SOUND_OF.exec(text)?.[1];
+  if (!maker) return false;
+  const last = terms.findIndex(({ word }) => ` ${maker}`.endsWith(` ${word}`));
+  // The A of "long A" is a small word, which only names and questions keep.
+  const isFound =
+    last >= 0
+      ? found[last]! > 0
+      : [...names, ...asked].some((line) => ` ${line.terms.join(' ')} `.includes(` ${maker} `));
+  return !isFound || (subject === 'english' && !OF_SPELLING.test(maker));
+}
+
 /** A story sum is helped by a method or by its very numbers, never by a fact about other numbers. */
 function missesNumbers({ kind, terms }: Query, { sentences }: Match): boolean {
   const numbers = terms.flatMap(({ word }, at) => (/^\d+$/.test(word) ? at : []));
@@ -117,15 +141,17 @@ export function judge(
 ): Verdict {
   const topic = coverage(query, match.topic, ...match.asked.map(({ credits }) => credits));
   const isWrittenForIt = features.askedExact === 1;
-  return {
-    answers:
-      odds.forAnyone >= sureEnough(query, features) &&
+  const mayAnswer =
       !(subject === 'languages' && isInOtherLanguage(query, match)) &&
+      (isWrittenForIt || !missesSound(query, subject, match)) &&
       !missesName(query, match) &&
       !missesRank(query, match) &&
       !missesMeasure(query, match) &&
       !missesNumbers(query, match) &&
-      (isWrittenForIt || ![OFFICE_HOLDER, ABOUT_THE_ASKER].some((kind) => kind.test(query.text))),
+      (isWrittenForIt || ![OFFICE_HOLDER, ABOUT_THE_ASKER].some((kind) => kind.test(query.text)));
+  return {
+    answers: mayAnswer && odds.forAnyone >= sureEnough(query, features),
+    mayAnswer,
     isNear: odds.forAsker >= NEAR_ENOUGH && topic > 1 - NEARLY_ALL,
     isTopic: topic >= NEARLY_ALL,
     teaches: isWrittenForIt || match.defines || odds.forAnyone >= BEYOND_DOUBT,

@@ -5,7 +5,7 @@ import { valueOf } from '../solver/value';
 import { number, type Expr } from '../tree';
 import { unitsNamed, type Unit } from './catalog';
 import { readConversion, type Request } from './read';
-import { exactly, nameAfter, resultLine, workOut } from './steps';
+import { answerLine, exactly, nameAfter, workOut } from './steps';
 
 interface Conversion {
   readonly from: readonly { amount: Expr; unit: Unit }[];
@@ -108,5 +108,5 @@ export function convert(text: string): Solution | null {
     return solution(asked, [], ['Nothing is colder than absolute zero.']);
 
   const { expr, steps } = workOut(from, to);
-  return solution(asked, steps, [...resultLine(expr, ''), nameAfter(expr, to)], expr);
+  return solution(asked, steps, answerLine(expr, to), expr);
 }

@@ -3,7 +3,7 @@ import type Fraction from 'fraction.js';
 import { evaluateExactly } from '../evaluate/evaluate';
 import { isNegative, toDecimalText } from '../evaluate/rational';
 import { decimalExpr, fractionExpr, literalOf } from '../literal';
-import type { Line } from '../print/typeset';
+import { toText, type Line } from '../print/typeset';
 import type { Step } from '../solver/solution';
 import { decimalForm, valueOf } from '../solver/value';
 import { binary, number, unary, variable, type Expr } from '../tree';
@@ -31,7 +31,7 @@ function mixedExpr(value: Fraction): Expr {
 }
 
 /** `300`, `1 2/3 ≈ 1.6667` or `≈ 3.1069`. An exact one follows `equals`. */
-export function resultLine(expr: Expr, equals = ' = '): Line {
+function resultLine(expr: Expr, equals = ' = '): Line {
   const exact = exactly(expr);
   const decimal = decimalForm(valueOf(expr, 'DEG'));
   if (decimal.startsWith('=')) return [equals, decimalExpr(exact)];
@@ -43,6 +43,16 @@ export function resultLine(expr: Expr, equals = ' = '): Line {
 export function nameAfter(amount: Expr, { one, many }: Unit): string {
   const value = exactly(amount);
   return ` ${value.equals(1) || (literalOf(amount)?.isFraction && value.lt(1)) ? one : many}`;
+}
+
+/** The result with its unit, and with its thousands marked so that it can be read out. */
+export function answerLine(expr: Expr, unit: Unit): Line {
+  const marked = resultLine(expr, '').map((piece) =>
+    typeof piece === 'string' || piece.type === 'number'
+      ? toText([piece]).replace(/(?<![.\d])\d{4,}/, (whole) => whole.replace(/\B(?=(?:\d{3})+$)/g, ','))
+      : piece,
+  );
+  return [...marked, nameAfter(expr, unit)];
 }
 
 function calculation(reason: string, expr: Expr): Step {
@@ -62,7 +72,7 @@ function byFactor(amount: Expr, from: Unit, to: Unit): Worked {
     line: [`1 ${whole.one}`, ' = ', factor, nameAfter(factor, part)],
   };
   const reason = `${divides ? 'Divide' : 'Multiply'} to change ${from.many} to ${to.many}`;
-  const isFact = !divides && exactly(amount)?.equals(1);
+  const isFact = !divides && exactly(amount).equals(1);
   return { expr, steps: isFact ? [fact] : [fact, calculation(reason, expr)] };
 }
 

@@ -14,6 +14,8 @@ test.each([
   ['12 in in cm', '30.48 centimeters'],
   ['5\'3" in cm', '160.02 centimeters'],
   ['how many miles is a 5k', '≈ 3.1069 miles'],
+  ['how many feet in a mile', '5,280 feet'],
+  ['5000 km to miles', '≈ 3,106.856 miles'],
   ['1,500 g to kg', '1.5 kilograms'],
   ['2 hours and 30 minutes in minutes', '150 minutes'],
   ['how many minutes are in a quarter of an hour', '15 minutes'],

@@ -2,7 +2,7 @@ import { COLLECTION_NAMES, userCollections } from '@chalkpack/schemas/records/co
 import { formatFolder, openPhoneInFormat } from '@chalkpack/test/fixtures/study/formats';
 import { openPhone } from '@chalkpack/test/fixtures/study/phone';
 import { readFileSync } from 'node:fs';
-import { formatVersion } from '../saving/format';
+import { formatVersion, upgrade } from '../saving/format';
 
 const VERSIONS = Array.from({ length: formatVersion() }, (_, index) => index + 1);
 
@@ -29,4 +29,14 @@ test('the newest fixtures hold a record of every collection', async () => {
   const emptyIn = (phone, names) => names.filter((name) => phone.records()[name].length === 0);
   expect(emptyIn(await openPhoneInFormat(formatVersion()), COLLECTION_NAMES)).toEqual([]);
   expect(emptyIn(await restoredFrom(formatVersion()), Object.keys(userCollections))).toEqual([]);
+});
+
+test('records from outside are tidied, and the app’s own are still checked', async () => {
+  const [math] = (await openPhone()).records().subjects;
+  const outside = { subjects: [{ ...math, name: ' Math ', extra: 1 }] };
+  expect(upgrade(outside, formatVersion()).records.subjects).toEqual([math]);
+
+  const own = { subjects: [{ ...math, position: 'first' }, math, math] };
+  const { records, unreadable } = upgrade(own, formatVersion(), { areTidy: true });
+  expect([records.subjects, unreadable.length]).toEqual([[math], 2]);
 });

@@ -2,6 +2,7 @@ import { Refusal } from '@chalkpack/core/refusal';
 import {
   collections,
   type CollectionName,
+  type RecordOf,
   type Records,
 } from '@chalkpack/schemas/records/collections';
 import { z } from 'zod';
@@ -9,6 +10,8 @@ import { NO_RECORDS } from '../records';
 
 /** Compiling a schema takes as long as checking about this many records without it. */
 const WORTH_COMPILING = 200;
+
+type StoredRecord = RecordOf<CollectionName>;
 
 /** Records as they were stored, by collection, before any check. */
 export type RawRecords = Record<string, unknown[]>;
@@ -32,11 +35,17 @@ export interface Unreadable {
   json: string;
 }
 
+interface Reading {
+  migrations?: readonly Migration[];
+  /** `put` wrote these in today's format, so one that passes needs no tidied copy. */
+  areTidy?: boolean;
+}
+
 /** Brings stored records up to today's format, and checks each by itself. */
 export function upgrade(
   raw: RawRecords,
   version: number,
-  migrations: readonly Migration[] = MIGRATIONS,
+  { migrations = MIGRATIONS, areTidy = false }: Reading = {},
 ): { records: Records; unreadable: Unreadable[] } {
   if (version > formatVersion(migrations)) throw new NewerFormat();
   const migrated = migrations.slice(version - 1).reduce((data, migrate) => migrate(data), raw);
@@ -49,11 +58,21 @@ export function upgrade(
     const checker = schema && stored.length > WORTH_COMPILING ? z.compile(schema) : schema;
     const byId = new Map<string, unknown>();
     for (const candidate of stored) {
-      const record = checker?.safeParse(candidate).data;
+      const record = checker && checked(checker, candidate, areTidy);
       if (record && !byId.has(record.id)) byId.set(record.id, record);
       else unreadable.push({ collection, json: JSON.stringify(candidate) });
     }
     if (schema) records = { ...records, [collection]: [...byId.values()] };
   }
   return { records, unreadable };
+}
+
+/** Its type refuses a schema with a default, which a record that is not copied would go without. */
+function checked(
+  schema: z.ZodType<StoredRecord, StoredRecord>,
+  candidate: unknown,
+  isTidy: boolean,
+): StoredRecord | undefined {
+  if (!isTidy) return schema.safeParse(candidate).data;
+  return schema.validate(candidate) ? candidate : undefined;
 }

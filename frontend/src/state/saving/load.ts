@@ -38,7 +38,10 @@ export async function loadRecords(
   if (file.version > current) throw new NewerFormat();
 
   const { raw, broken } = await readRows(db);
-  const { records, unreadable } = upgrade(Object.fromEntries(raw), file.version, migrations);
+  const { records, unreadable } = upgrade(Object.fromEntries(raw), file.version, {
+    migrations,
+    areTidy: file.version === current,
+  });
   const [earlier] = await db.all<{ count: number }>('SELECT count(*) AS count FROM set_aside');
   const keep = [...broken, ...unreadable].map(({ collection, json }) => ({
     sql: 'INSERT INTO set_aside VALUES (?, ?, ?)',

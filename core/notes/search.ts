@@ -1,12 +1,13 @@
 import type { Note } from '@chalkpack/schemas/records/notes';
 import { fold } from '../text/fold';
+import type { NoteText } from './parts';
 
 const WORDS_BEFORE_MATCH = 3;
 const EXCERPT_WORDS = 30;
-const NOTES_PER_TURN = 250;
+const NOTES_PER_TURN = 500;
 
 /** An edit makes a new record, so what is kept here can never be out of date. */
-const foldedNotes = new WeakMap<Note, { title: string; body: string }>();
+const foldedNotes = new WeakMap<Note, NoteText>();
 
 /** The same few accents and curly quotes turn up in note after note. */
 const foldedLetters = new Map<string, string>();
@@ -22,7 +23,7 @@ export function searchNotes(notes: readonly Note[], query: string): Note[] {
   const byTitle: Note[] = [];
   const others: Note[] = [];
   for (const note of notes) {
-    const { title, body } = folded(note);
+    const { title, body } = foldedNotes.get(note) ?? foldedEnough(note, terms);
     if (!terms.every((term) => title.includes(term) || body.includes(term))) continue;
     (terms.every((term) => title.includes(term)) ? byTitle : others).push(note);
   }
@@ -51,7 +52,15 @@ function termsOf(query: string): string[] {
   return fold(query).match(/\S+/g) ?? [];
 }
 
-function folded(note: Note): { title: string; body: string } {
+/** The first letters typed are in most notes just as they are, so they need not wait for folding. */
+function foldedEnough(note: Note, terms: readonly string[]): NoteText {
+  const { title, body } = note;
+  return terms.every((term) => body.includes(term))
+    ? { title: foldWords(title), body }
+    : folded(note);
+}
+
+function folded(note: Note): NoteText {
   let text = foldedNotes.get(note);
   if (!text) {
     text = { title: foldWords(note.title), body: foldWords(note.body) };

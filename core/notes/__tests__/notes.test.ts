@@ -19,8 +19,12 @@ test.each([
   ['2*3 [x', ['Sums']],
   ['.*', []],
   ['阳光', ['']],
-])('searching for %j', (query, titles) => {
-  expect(searchNotes(notes, query).map(({ title }) => title)).toEqual(titles);
+])('searching for %j', async (query, titles) => {
+  const unseen = notes.map((note) => ({ ...note }));
+  const found = () => searchNotes(unseen, query).map(({ title }) => title);
+  expect(found()).toEqual(titles);
+  await prepareSearch(unseen);
+  expect(found()).toEqual(titles);
 });
 
 test('a search is whole before and after its preparation ends', async () => {

@@ -11,6 +11,7 @@ import { QuestionBox } from './QuestionBox';
 import { RecentHistory } from './RecentHistory';
 import { ReplyView } from './ReplyView';
 import type { Turn } from './useAsking';
+import { useRehearsal } from './useRehearsal';
 
 /** `question` fills the field for editing; `kept` opens an answer from the history. */
 type Props = StaticScreenProps<{ question?: string; kept?: AskEntry } | undefined>;
@@ -24,6 +25,7 @@ export function AskScreen({ route: { params } }: Props): ReactNode {
   const [turn, setTurn] = useState<Turn | null>(
     params?.kept ? { question: draft, subjectId, kept: params.kept } : null,
   );
+  useRehearsal();
 
   const [seenParams, setSeenParams] = useState(params);
   if (params !== seenParams) {
@@ -43,6 +45,7 @@ export function AskScreen({ route: { params } }: Props): ReactNode {
     scroller.current?.scrollTo({ y: 0, animated: false });
   }
 
+  const askExample = useLatestCallback((question: string) => ask({ question }));
   const reopen = useLatestCallback((kept: AskEntry) => ask({ question: kept.question, kept }));
 
   return (
@@ -65,7 +68,7 @@ export function AskScreen({ route: { params } }: Props): ReactNode {
         <ReplyView turn={turn} onAsk={ask} />
       ) : (
         <>
-          <Examples onAsk={(question) => ask({ question })} />
+          <Examples onAsk={askExample} />
           <PermissionNotice inputs={['camera', 'microphone']} />
           <RecentHistory onOpen={reopen} />
         </>

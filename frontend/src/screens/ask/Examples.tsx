@@ -1,6 +1,6 @@
 import { NEEDS_PACK } from '@chalkpack/core/answer/answer';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Section } from '../../components/layout';
 import { Tile, Tiles } from '../../components/Tile';
 import { useAppSelector, useSetting } from '../../hooks/store';
@@ -22,7 +22,11 @@ export function NeedsAnswers({ children }: { children?: ReactNode }): ReactNode 
   );
 }
 
-export function Examples({ onAsk }: { onAsk: (question: string) => void }): ReactNode {
+export const Examples = memo(function Examples({
+  onAsk,
+}: {
+  onAsk: (question: string) => void;
+}): ReactNode {
   const examples = EXAMPLE_QUESTIONS[useSetting('gradeBand')];
   const hasHistory = useAppSelector((state) => state.records.askEntries.length > 0);
   return (
@@ -42,4 +46,4 @@ export function Examples({ onAsk }: { onAsk: (question: string) => void }): Reac
       </Section>
     </NeedsAnswers>
   );
-}
+});

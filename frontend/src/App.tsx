@@ -31,6 +31,7 @@ export function App({ services }: { services: Services }): ReactNode {
               <ChosenLook>
                 <PackProvider>
                   <Main />
+                  <Upkeep />
                 </PackProvider>
               </ChosenLook>
             </Provider>
@@ -55,8 +56,16 @@ function ChosenLook({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
-function Main(): ReactNode {
+/** Apart from `Main`, or each record that it follows would redraw every navigator. */
+function Upkeep(): ReactNode {
   const dispatch = useAppDispatch();
+  useEffect(() => void dispatch(resumeDownloads()), [dispatch]);
+  useStudyUpkeep();
+  useModelUpkeep();
+  return null;
+}
+
+function Main(): ReactNode {
   const setupSeen = useSetting('setupSeen');
   const [closings, closeScreens] = useReducer((count: number) => count + 1, 0);
   const { colors, dark } = useLook();
@@ -65,10 +74,6 @@ function Main(): ReactNode {
     ...base,
     colors: { ...base.colors, background: colors.page, card: colors.page, border: colors.line },
   };
-
-  useEffect(() => void dispatch(resumeDownloads()), [dispatch]);
-  useStudyUpkeep();
-  useModelUpkeep();
 
   return (
     <ToastHost>

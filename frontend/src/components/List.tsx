@@ -11,8 +11,8 @@ interface Props<Item> {
   row: (item: Item, index: number) => ReactNode;
   /** Starts a new card, under `heading`, wherever `keyOf` differs from the row before. */
   sections?: { keyOf: (item: Item) => string; heading: (first: Item) => ReactNode };
-  /** Rows of three lines or more, so fewer are needed to fill the screen. */
-  tall?: boolean;
+  /** How many rows a large phone has room for. The first frame waits for these alone. */
+  inView?: number;
   /** These scroll with the rows. */
   header?: ReactNode;
   footer?: ReactNode;
@@ -22,7 +22,7 @@ interface Props<Item> {
 
 /** Rows that look like a `Group`, drawn only as they come into view. For `<Screen scroll={false}>`. */
 export function List<Item>(props: Props<Item>): ReactNode {
-  const { items, keyOf, row, sections, tall, header, footer, empty, onEndReached } = props;
+  const { items, keyOf, row, sections, inView = 12, header, footer, empty, onEndReached } = props;
   const backgroundColor = useLook().colors.card;
   const paddingBottom = use(EndPadding);
   const together = (a: Item, b: Item | undefined): boolean =>
@@ -33,7 +33,7 @@ export function List<Item>(props: Props<Item>): ReactNode {
       data={items}
       keyExtractor={keyOf}
       tabIndex={0}
-      initialNumToRender={tall ? 8 : 12}
+      initialNumToRender={inView}
       maxToRenderPerBatch={6}
       windowSize={5}
       keyboardShouldPersistTaps="handled"

@@ -42,36 +42,52 @@ export function Row(props: RowProps): ReactNode {
     ...rest
   } = props;
   const chevron = onPress && !after && <Icon name="chevron-forward" size={18} tone="soft" />;
-  const style = [styles.main, !!before && styles.tightLeft, !!after && styles.tightRight];
+  // Most rows have no controls and no badge, and are drawn without the views that those need.
+  const isPlain = before === undefined && after === undefined;
+  const style = [
+    styles.main,
+    !isPlain && styles.fill,
+    !!before && styles.tightLeft,
+    !!after && styles.tightRight,
+  ];
+  const words = (
+    <View style={badge ? styles.words : styles.fill}>
+      <Text bold={!!detail} tone={tone}>
+        {title}
+      </Text>
+      {!!detail && (
+        <Text size="small" tone="soft" numberOfLines={detailLines}>
+          {detail}
+        </Text>
+      )}
+    </View>
+  );
   const content = (
     <>
       {leading}
-      <View style={styles.middle}>
-        <View style={styles.words}>
-          <Text bold={!!detail} tone={tone}>
-            {title}
-          </Text>
-          {!!detail && (
-            <Text size="small" tone="soft" numberOfLines={detailLines}>
-              {detail}
-            </Text>
-          )}
+      {badge ? (
+        <View style={styles.middle}>
+          {words}
+          <Badge label={badge} />
         </View>
-        {!!badge && <Badge label={badge} />}
-      </View>
+      ) : (
+        words
+      )}
       {mark === undefined ? chevron : mark}
     </>
   );
+  const main = onPress ? (
+    <Touchable {...rest} onPress={onPress} style={style}>
+      {content}
+    </Touchable>
+  ) : (
+    <View style={style}>{content}</View>
+  );
+  if (isPlain) return main;
   return (
     <View style={styles.row}>
       {!!before && <View style={[styles.controls, styles.first]}>{before}</View>}
-      {onPress ? (
-        <Touchable {...rest} onPress={onPress} style={style}>
-          {content}
-        </Touchable>
-      ) : (
-        <View style={style}>{content}</View>
-      )}
+      {main}
       {!!after && <View style={[styles.controls, styles.last]}>{after}</View>}
     </View>
   );
@@ -79,8 +95,8 @@ export function Row(props: RowProps): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
+  fill: { flex: 1 },
   main: {
-    flex: 1,
     minHeight: 58,
     flexDirection: 'row',
     alignItems: 'center',

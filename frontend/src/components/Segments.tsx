@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import {
   StyleSheet,
   View,
@@ -7,10 +7,14 @@ import {
   type ViewStyle,
 } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
+import { shallowEqual } from 'react-redux';
+import useLatestCallback from 'use-latest-callback';
 import { corner, MOTION_MS, space, touch } from '../theme/measures';
 import { useLook } from '../theme/theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+type Key = string | number;
 
 interface Props<Value> {
   /** What is being chosen, for screen readers. */
@@ -22,12 +26,18 @@ interface Props<Value> {
 }
 
 /** One choice out of a few, with a sliding thumb. It wraps when the labels need more room. */
-export function Segments<Value extends string | number>(props: Props<Value>): ReactNode {
+export function Segments<Value extends Key>(props: Props<Value>): ReactNode {
   const { label, options, value, onChange, style } = props;
   const { colors } = useLook();
   const still = useReducedMotion();
-  const [places, setPlaces] = useState<Partial<Record<Value, LayoutRectangle>>>({});
+  const [places, setPlaces] = useState<Record<Key, LayoutRectangle>>({});
   const place = places[value];
+  const choose = useLatestCallback((chosen: Key) => onChange(chosen as Value));
+  const keepPlace = useLatestCallback((key: Key, layout: LayoutRectangle) => {
+    // A hidden screen measures as empty, and as before when it is shown again.
+    if (layout.width > 0 && !shallowEqual(layout, places[key]))
+      setPlaces((known) => ({ ...known, [key]: layout }));
+  });
   return (
     <View
       role="radiogroup"
@@ -52,25 +62,42 @@ export function Segments<Value extends string | number>(props: Props<Value>): Re
         />
       )}
       {options.map((option) => (
-        <Touchable
+        <Option
           key={option.value}
-          role="radio"
-          aria-checked={option.value === value}
-          onPress={() => onChange(option.value)}
-          onLayout={({ nativeEvent: { layout } }) => {
-            // A hidden screen measures as empty.
-            if (layout.width > 0) setPlaces((known) => ({ ...known, [option.value]: layout }));
-          }}
-          style={styles.option}
-        >
-          <Text size="small" bold center tone={option.value === value ? 'text' : 'soft'}>
-            {option.label}
-          </Text>
-        </Touchable>
+          {...option}
+          chosen={option.value === value}
+          onChoose={choose}
+          onPlace={keepPlace}
+        />
       ))}
     </View>
   );
 }
+
+interface OptionProps {
+  value: Key;
+  label: string;
+  chosen: boolean;
+  onChoose: (value: Key) => void;
+  onPlace: (value: Key, layout: LayoutRectangle) => void;
+}
+
+const Option = memo(function Option(props: OptionProps): ReactNode {
+  const { value, label, chosen, onChoose, onPlace } = props;
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={chosen}
+      onPress={() => onChoose(value)}
+      onLayout={({ nativeEvent }) => onPlace(value, nativeEvent.layout)}
+      style={styles.option}
+    >
+      <Text size="small" bold center tone={chosen ? 'text' : 'soft'}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+});
 
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', flexWrap: 'wrap', padding: 2, borderRadius: corner.md + 2 },

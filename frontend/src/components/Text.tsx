@@ -1,8 +1,8 @@
 import { createContext, use, type ReactNode } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import type { Tone } from '../theme/palettes';
 import { useLook } from '../theme/theme';
-import { typeStyle, type TextSize } from '../theme/type';
+import { inkStyle, typeStyle, type TextSize } from '../theme/type';
 
 export interface TextProps extends NativeTextProps {
   size?: TextSize | number;
@@ -22,12 +22,14 @@ export function Text({ size, tone, bold, center, style, ...rest }: TextProps): R
       {...rest}
       style={[
         (outermost || size !== undefined) && typeStyle(size ?? 'body', textScale),
-        (outermost || tone !== undefined) && { color: colors[tone ?? 'text'] },
-        bold && { fontWeight: '600' },
-        center && { textAlign: 'center' },
+        (outermost || tone !== undefined) && inkStyle(colors[tone ?? 'text']),
+        bold && styles.bold,
+        center && styles.center,
         style,
       ]}
     />
   );
   return outermost ? <InsideText value>{text}</InsideText> : text;
 }
+
+const styles = StyleSheet.create({ bold: { fontWeight: '600' }, center: { textAlign: 'center' } });

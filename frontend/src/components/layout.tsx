@@ -1,4 +1,4 @@
-import { Children, Fragment, isValidElement, type ReactNode } from 'react';
+import { Children, Fragment, isValidElement, memo, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { corner, space } from '../theme/measures';
 import type { Ground, Tone } from '../theme/palettes';
@@ -20,9 +20,9 @@ export function Panel({
   return <View {...rest} style={[styles.panel, { backgroundColor }, style]} />;
 }
 
-export function Divider(): ReactNode {
+export const Divider = memo(function Divider(): ReactNode {
   return <View style={[styles.divider, { backgroundColor: useLook().colors.line }]} />;
-}
+});
 
 /** Rows in one rounded card, with lines between them. For a long list, use `List`. */
 export function Group({ children }: { children: ReactNode }): ReactNode {

@@ -38,7 +38,10 @@ export function useRecord<Name extends CollectionName>(
   collection: Name,
   id: string | null | undefined,
 ): RecordOf<Name> | undefined {
-  return useAppSelector((state) => state.records[collection].find((record) => record.id === id));
+  // The newest are the likeliest to be open.
+  return useAppSelector((state) =>
+    state.records[collection].findLast((record) => record.id === id),
+  );
 }
 
 export function useSetting<Key extends keyof Settings>(key: Key): Settings[Key] {

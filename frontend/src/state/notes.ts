@@ -29,7 +29,7 @@ export function writeNote(
   return (dispatch, getState, { services, saved }) => {
     const updatedAt = services.now().toISOString();
     const fresh = { subjectId, source: 'typed' as const, createdAt: updatedAt };
-    const origin = getState().records.notes.find(({ id }) => id === ids[0]) ?? fresh;
+    const origin = getState().records.notes.findLast(({ id }) => id === ids[0]) ?? fresh;
     const notes = typedParts(text).map((part, index): Note => ({
       ...origin,
       ...part,

@@ -1,4 +1,5 @@
-import type { TextStyle } from 'react-native';
+import { weakMapMemoize } from '@reduxjs/toolkit';
+import { StyleSheet, type TextStyle } from 'react-native';
 
 const SIZES = {
   hero: 32,
@@ -13,8 +14,17 @@ const SIZES = {
 
 export type TextSize = keyof typeof SIZES;
 
+/** A screen has scores of texts and few looks, so each look is made once and shared. */
+function shared<Args extends unknown[]>(
+  make: (...args: Args) => TextStyle,
+): (...args: Args) => TextStyle {
+  return weakMapMemoize((...args: Args) => StyleSheet.create({ text: make(...args) }).text);
+}
+
+export const inkStyle = shared((color: string) => ({ color }));
+
 /** The one place that applies the in-app text size. The system's own multiplies it afterwards. */
-export function typeStyle(size: TextSize | number, textScale: number): TextStyle {
+export const typeStyle = shared((size: TextSize | number, textScale: number) => {
   const points = typeof size === 'number' ? size : SIZES[size];
   const isHeading = points >= SIZES.heading;
   const fontSize = points * textScale;
@@ -24,4 +34,4 @@ export function typeStyle(size: TextSize | number, textScale: number): TextStyle
     fontWeight: isHeading ? '700' : '400',
     letterSpacing: isHeading ? -0.3 : 0,
   };
-}
+});

@@ -18,8 +18,6 @@ interface Props {
 }
 
 export function AnswerCard({ entry, solution, declined }: Props): ReactNode {
-  // Shorter wording that takes over keeps the height, so the buttons stay under the thumb.
-  const [height, setHeight] = useState(0);
   return (
     <Panel role="region" aria-label="Answer" aria-live="polite">
       <Marks entry={entry} declined={declined} />
@@ -31,16 +29,27 @@ export function AnswerCard({ entry, solution, declined }: Props): ReactNode {
           </Text>
         </>
       ) : (
-        <Animated.View
-          key={String(entry.generated)}
-          entering={entry.generated ? FadeIn : undefined}
-          onLayout={({ nativeEvent }) => !entry.generated && setHeight(nativeEvent.layout.height)}
-          style={{ gap: space.md, minHeight: entry.generated ? height : 0 }}
-        >
+        <SteadyHeight generated={entry.generated}>
           <AnswerBody entry={entry} solution={solution} />
-        </Animated.View>
+        </SteadyHeight>
       )}
     </Panel>
+  );
+}
+
+/** Shorter wording that takes over keeps the height, so the buttons stay under the thumb. */
+function SteadyHeight(props: { generated: boolean; children: ReactNode }): ReactNode {
+  const { generated, children } = props;
+  const [height, setHeight] = useState(0);
+  return (
+    <Animated.View
+      key={String(generated)}
+      entering={generated ? FadeIn : undefined}
+      onLayout={({ nativeEvent }) => !generated && setHeight(nativeEvent.layout.height)}
+      style={{ gap: space.md, minHeight: generated ? height : 0 }}
+    >
+      {children}
+    </Animated.View>
   );
 }
 

@@ -2,7 +2,7 @@ import { countPassages } from '@chalkpack/core/library/browse';
 import { plural } from '@chalkpack/core/text/amounts';
 import { LIBRARY_SUBJECTS, SUBJECT_NAMES, type LibrarySubject } from '@chalkpack/schemas/school';
 import { useNavigation } from '@react-navigation/native';
-import { useDeferredValue, useState, type ReactNode } from 'react';
+import { memo, useDeferredValue, useState, type ReactNode } from 'react';
 import { List } from '../../components/List';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
@@ -24,7 +24,7 @@ export function LibraryScreen(): ReactNode {
   );
 }
 
-function Subjects(): ReactNode {
+const Subjects = memo(function Subjects(): ReactNode {
   const navigation = useNavigation();
   const reader = useSetting('gradeBand');
   const { data } = usePackQuery([reader], (db) => countPassages(db, { reader }));
@@ -53,4 +53,4 @@ function Subjects(): ReactNode {
       }
     />
   );
-}
+});

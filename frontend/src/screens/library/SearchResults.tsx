@@ -22,7 +22,7 @@ export const SearchResults = memo(function SearchResults({ words }: { words: str
   const hits = query.data ?? [];
   return (
     <List
-      tall
+      inView={6}
       items={hits}
       keyOf={({ passage }) => passage.id}
       onEndReached={() => hits.length === limit && setMore({ words, limit: limit + PAGE_SIZE })}

@@ -1,9 +1,9 @@
-import { agenda, history, type AgendaEntry } from '@chalkpack/core/planner/agenda';
-import { dayHeading } from '@chalkpack/core/text/days';
+import { agenda, history } from '@chalkpack/core/planner/agenda';
+import { dayHeading, dayOf } from '@chalkpack/core/text/days';
 import type { PlannerItem } from '@chalkpack/schemas/records/study';
 import { useNavigation } from '@react-navigation/native';
 import { parseISO } from 'date-fns/parseISO';
-import { useMemo, useState, type ReactNode } from 'react';
+import { memo, useMemo, useState, type ReactNode } from 'react';
 import useLatestCallback from 'use-latest-callback';
 import { EmptyState } from '../../components/EmptyState';
 import { Section } from '../../components/layout';
@@ -21,6 +21,7 @@ export function PlannerScreen(): ReactNode {
   const navigation = useNavigation();
   const items = useRecords('plannerItems');
   const now = useNow(15_000);
+  const today = dayOf(now);
   const [view, setView] = useState<'upcoming' | 'done'>('upcoming');
   // What was just ticked stays in its place, so that a slip of the thumb is easy to take back.
   const [ticked, setTicked] = useState<readonly string[]>([]);
@@ -30,7 +31,7 @@ export function PlannerScreen(): ReactNode {
 
   function show(next: typeof view): void {
     setView(next);
-    setTicked([]);
+    if (ticked.length > 0) setTicked([]);
   }
 
   function add(): void {
@@ -42,11 +43,6 @@ export function PlannerScreen(): ReactNode {
     setTicked([...ticked, item.id]);
     dispatch(commit(put('plannerItems', { ...item, done: !item.done })));
   });
-
-  function heading({ group }: AgendaEntry): ReactNode {
-    if (group === 'overdue') return <Section title="Overdue" tone="bad" />;
-    return <Section title={group === 'undated' ? 'No date' : dayHeading(parseISO(group), now)} />;
-  }
 
   return (
     <Screen title="Planner" scroll={false} add={{ label: 'Add to planner', onPress: add }}>
@@ -62,9 +58,13 @@ export function PlannerScreen(): ReactNode {
       <SwipeGroup>
         <List
           key={view}
+          inView={7}
           items={past ?? agenda(open, now)}
           keyOf={({ item }) => item.id}
-          sections={{ keyOf: ({ group }) => group, heading }}
+          sections={{
+            keyOf: ({ group }) => group,
+            heading: ({ group }) => <GroupHeading group={group} today={today} />,
+          }}
           row={({ item, group }) => (
             <PlannerRow
               item={item}
@@ -94,3 +94,13 @@ export function PlannerScreen(): ReactNode {
     </Screen>
   );
 }
+
+const GroupHeading = memo(function GroupHeading(props: {
+  group: string;
+  today: string;
+}): ReactNode {
+  const { group, today } = props;
+  if (group === 'overdue') return <Section title="Overdue" tone="bad" />;
+  if (group === 'undated') return <Section title="No date" />;
+  return <Section title={dayHeading(parseISO(group), parseISO(today))} />;
+});

@@ -18,7 +18,7 @@ export function NoteList({ notes, query, header, empty }: Props): ReactNode {
   return (
     <SwipeGroup>
       <List
-        tall
+        inView={7}
         items={notes}
         keyOf={({ id }) => id}
         header={header}

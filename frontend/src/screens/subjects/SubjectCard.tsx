@@ -9,7 +9,7 @@ import { Icon } from '../../components/Icon';
 import { Group } from '../../components/layout';
 import { Row } from '../../components/Row';
 import { SwipeRow } from '../../components/SwipeRow';
-import { useAppSelector } from '../../hooks/store';
+import { useSelectorInView } from '../../hooks/store';
 import { selectNoteCounts } from '../../state/subjects';
 import { space, touch } from '../../theme/measures';
 import { useTextZoom } from '../../theme/theme';
@@ -27,7 +27,7 @@ interface Props {
 export function SubjectCard({ subject, onStep }: Props): ReactNode {
   const navigation = useNavigation();
   const drag = useReorderableDrag();
-  const count = useAppSelector((state) => selectNoteCounts(state).get(subject.id));
+  const count = useSelectorInView((state) => selectNoteCounts(state).get(subject.id));
   const roomy = useTextZoom() <= GLYPH_ZOOM;
   return (
     <View style={styles.card}>

@@ -1,4 +1,4 @@
-import { use, useMemo, useState, type ReactNode } from 'react';
+import { memo, use, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import ReorderableList from 'react-native-reorderable-list';
@@ -13,7 +13,7 @@ import { space } from '../../theme/measures';
 import { SubjectCard } from './SubjectCard';
 import { SubjectDialogs, type SubjectStep } from './SubjectDialogs';
 
-export function SubjectList({ onAdd }: { onAdd: () => void }): ReactNode {
+export const SubjectList = memo(function SubjectList({ onAdd }: { onAdd: () => void }): ReactNode {
   const dispatch = useAppDispatch();
   const subjects = useAppSelector(selectSubjects);
   const paddingBottom = use(EndPadding);
@@ -67,7 +67,7 @@ export function SubjectList({ onAdd }: { onAdd: () => void }): ReactNode {
       )}
     </SwipeGroup>
   );
-}
+});
 
 const styles = StyleSheet.create({
   list: { marginHorizontal: -space.lg },

@@ -1,7 +1,8 @@
 import { prepareSearch, searchNotes } from '@chalkpack/core/notes/search';
 import { plural } from '@chalkpack/core/text/amounts';
-import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { memo, useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { useStore } from 'react-redux';
+import useLatestCallback from 'use-latest-callback';
 import { EmptyState } from '../../components/EmptyState';
 import { Section } from '../../components/layout';
 import { Screen } from '../../components/Screen';
@@ -21,7 +22,7 @@ export function SubjectsScreen(): ReactNode {
   const [adding, setAdding] = useState(false);
   const [typed, setTyped] = useState('');
   const query = useDeferredValue(typed.trim());
-  const add = (): void => setAdding(true);
+  const add = useLatestCallback(() => setAdding(true));
   return (
     <Screen
       kind="tab"
@@ -42,7 +43,7 @@ export function SubjectsScreen(): ReactNode {
   );
 }
 
-function Matches({ query }: { query: string }): ReactNode {
+const Matches = memo(function Matches({ query }: { query: string }): ReactNode {
   const notes = useSelectorInView((state) => state.records.notes);
   const found = useMemo(() => searchNotes(notes, query), [notes, query]);
   return (
@@ -59,4 +60,4 @@ function Matches({ query }: { query: string }): ReactNode {
       }
     />
   );
-}
+});

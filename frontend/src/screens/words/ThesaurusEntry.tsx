@@ -1,6 +1,6 @@
 import type { Entry } from '@chalkpack/core/words/entry';
 import { thesaurusSenses } from '@chalkpack/core/words/thesaurus';
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Panel, Section } from '../../components/layout';
@@ -11,6 +11,7 @@ import { SenseLabel } from './SenseLabel';
 import { WordChips } from './WordChips';
 
 const SENSES_AT_A_TIME = 4;
+const SENSES_IN_VIEW = 2;
 
 const LISTS = [
   ['Synonyms', 'synonyms'],
@@ -20,6 +21,7 @@ const LISTS = [
 
 export function ThesaurusEntry({ entry }: { entry: Entry }): ReactNode {
   const [count, setCount] = useState(SENSES_AT_A_TIME);
+  const drawn = useDeferredValue(count, SENSES_IN_VIEW);
   const senses = thesaurusSenses(entry);
   if (senses.length === 0) {
     return (
@@ -34,7 +36,7 @@ export function ThesaurusEntry({ entry }: { entry: Entry }): ReactNode {
   }
   return (
     <>
-      {senses.slice(0, count).map((sense, at) => (
+      {senses.slice(0, drawn).map((sense, at) => (
         <View key={at} style={styles.sense}>
           <Panel style={at > 0 && styles.later}>
             {at === 0 && <EntryHeading entry={entry} />}

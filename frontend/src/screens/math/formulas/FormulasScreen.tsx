@@ -17,6 +17,7 @@ export function FormulasScreen(): ReactNode {
     <Screen title="Formulas" scroll={false}>
       <SearchField label="Search formulas" value={query} onChangeText={setQuery} />
       <List
+        inView={10}
         items={searchFormulas(query)}
         keyOf={({ id }) => id}
         sections={

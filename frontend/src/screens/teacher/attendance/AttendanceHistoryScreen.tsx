@@ -63,7 +63,6 @@ export function AttendanceHistoryScreen({ route }: ClassScreenProps): ReactNode 
         <RangeEnd label="From" day={from} onChange={(day) => setRange({ ...range, from: day })} />
         <RangeEnd label="To" day={to} onChange={(day) => setRange({ ...range, to: day })} />
       </Wrap>
-      <Segments label="Show" options={VIEWS} value={view} onChange={setView} />
       {unfinished.length > 0 && (
         <Notice
           kind="caution"
@@ -87,17 +86,21 @@ export function AttendanceHistoryScreen({ route }: ClassScreenProps): ReactNode 
         />
       }
     >
+      <Segments label="Show" options={VIEWS} value={view} onChange={setView} />
       {view === 'students' && registers.length > 0 ? (
         <List
+          key="students"
           header={header}
-          tall
+          inView={9}
           items={students}
           keyOf={({ id }) => id}
           row={(student) => <TotalsRow student={student} registers={registers} />}
         />
       ) : (
         <List
+          key="dates"
           header={header}
+          inView={9}
           items={registers.toReversed()}
           keyOf={({ id }) => id}
           row={(register) => <DayRow register={register} />}

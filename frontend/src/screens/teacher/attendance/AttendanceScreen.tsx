@@ -55,6 +55,7 @@ export function AttendanceScreen({ route }: ClassScreenProps<{ date?: string }>)
     >
       <TallyLine counts={tally(statuses)} />
       <List
+        inView={10}
         items={students}
         keyOf={({ id }) => id}
         row={(student, index) => <MarkRow student={student} date={date} status={statuses[index]} />}

@@ -61,6 +61,7 @@ export function ClassDetailScreen({ route }: ClassScreenProps): ReactNode {
     >
       <List
         header={header}
+        inView={6}
         items={students}
         keyOf={({ id }) => id}
         row={(student) => (

@@ -9,14 +9,17 @@ const LABELS = [
 ];
 
 /** With no labels, they are short lines below the question, or a list that follows it. */
-const LINES = /^([^]*[?:_])[ \t]*((?:\s*\n[^\n?]{1,60}){3,6})$/;
-const LIST = /^([^]*\b(?:which|except|(?:what|who)(?=.* or ))\b[^?:]*[?:])((?:[^,?:]{1,40},){2,5}[^,?:]{1,80})\??$/i;
+const LINES = /^([^]*[?:_])((?:\n[^\n?]{1,60}){3,6})$/;
+const LIST =
+  /^([^]*\b(?:which|except|(?:what|who)(?=.* or ))\b[^?:]*[?:])((?:[^,?:]{1,40},){2,5}[^,?:]{1,80})\??$/i;
 
 const NO_CHOICE = /^(?:(?:all|none) of (?:the above|these|them)|both\b.*|neither\b.*)?$/i;
 
-const POINTS_AT_CHOICES = /\b(?:the following|of these|below)\b|^(?:all|each|every)\b.*\bexcept\W*$/i;
+const POINTS_AT_CHOICES =
+  /\b(?:the following|of these|below)\b|^(?:all|each|every)\b.*\bexcept\W*$/i;
 
-const GROUP = /^which (?:\w+ ){0,4}?(?:(?:is|was) +(?:an example of(?: an?)?|an?|one of)|(?<=(?:following|these) )(?:are|were)) (\w+(?: \w+){0,2})$/;
+const GROUP =
+  /^which (?:\w+ ){0,4}?(?:(?:is|was) +(?:an example of(?: an?)?|an?|one of)|(?<=(?:following|these) )(?:are|were)) (\w+(?: \w+){0,2})$/;
 
 /** "But not" and "why not" belong to what is asked. These turn the question around. */
 const REVERSES =
@@ -42,8 +45,8 @@ function cutAtLabels(text: string, label: (at: number) => string): string[] {
 }
 
 function cutList(text: string): string[] {
-  const [, above, lines] = LINES.exec(text) ?? [];
-  if (above && lines) return [above, ...lines.trim().split(/\s*\n/)];
+  const [, above, lines] = LINES.exec(text.replace(/\s*\n\s*/g, '\n')) ?? [];
+  if (above && lines) return [above, ...lines.trim().split('\n')];
   const [, before, list] = LIST.exec(text) ?? [];
   return before && list ? [before, ...list.split(/,(?: or | and )?| or /)] : [text];
 }

@@ -73,8 +73,13 @@ test.each([
   expect(await textOf(question)).toBe('Not from library.');
 });
 
+test('hundreds of blank lines are no choices', () => {
+  expect(splitChoices(`Why?${' \n'.repeat(700)}How?`).choices).toEqual([]);
+});
+
 test('no mix of labels and words breaks it', async () => {
-  const pieces = 'Which of these is a |not |reptile|?|:|\n| A) | B) | C) |, | or | except|(|"'.split('|');
+  const pieces =
+    'Which of these is a |not |reptile|?|:|\n| A) | B) | C) |, | or | except|(|"'.split('|');
   await fc.assert(
     fc.asyncProperty(fc.array(fc.constantFrom(...pieces), { size: 'medium' }), async (some) => {
       expect(await textOf(`${some.join('')}?`)).not.toBe('');

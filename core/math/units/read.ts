@@ -9,6 +9,7 @@ import { unitsNamed, type Unit } from './catalog';
 
 const LONGEST = 120;
 const MOST_DIGITS = 100;
+const MOST_PARTS = 4;
 
 /** "3 feet". The amount is null where none was given, as in "a foot". */
 export interface Measure {
@@ -71,12 +72,13 @@ function cuts(text: string): [string, string][] {
   return [...text.matchAll(/ /g)].map(({ index }) => [text.slice(0, index), text.slice(index + 1)]);
 }
 
-function readMeasures(text: string): Measure[] | null {
+function readMeasures(text: string, most = MOST_PARTS): Measure[] | null {
+  if (most === 0) return null;
   for (const [written, rest] of cuts(text)) {
     for (const [name, more] of [[rest, ''] as const, ...cuts(rest)]) {
       const units = unitsNamed(name);
       const amount = units.length > 0 && readAmount(written);
-      const others = amount && (more ? readMeasures(more.replace(/^and /, '')) : []);
+      const others = amount && (more ? readMeasures(more.replace(/^and /, ''), most - 1) : []);
       if (amount && others) return [{ amount, units }, ...others];
     }
   }

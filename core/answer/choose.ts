@@ -80,8 +80,13 @@ async function fromOwnLesson(db: SqlReader, test: Test, asker: Asker): Promise<F
     if (own && opening && coverage(query, opening.credits) >= NEARLY_ALL) ids.push(own.id);
   }
   const sort = query.terms.at(-1)?.word.replace(/s$/, '');
-  const says = new RegExp(`^(?:\\S+ ){1,3}(?:is|are) (?:(?!not |that |with |of |in )\\S+ ){0,4}${sort}`, 'i');
-  const [only, another] = (await getPassages(db, ids, asker.band)).filter(({ text }) => says.test(text));
+  const says = new RegExp(
+    `^(?:\\S+ ){1,3}(?:is|are) (?:(?!not |that |with |of |in )\\S+ ){0,4}${sort}`,
+    'i',
+  );
+  const [only, another] = (await getPassages(db, ids, asker.band)).filter(({ text }) =>
+    says.test(text),
+  );
   return only && !another ? [{ id: only.id, quote: ({ text }) => extract(text) }] : [];
 }
 
@@ -91,7 +96,9 @@ export async function findChoice(db: SqlReader, test: Test, asker: Asker): Promi
   const readings = await read(db, test, asker);
   for (const { found, passage, sentences } of readings) {
     // "A shark is not a mammal" rules a choice out, whatever else is said of sharks.
-    const denied = sentences.flatMap(({ text, named }) => (DENIAL.test(text) && !query.wording.has('not') ? named : []));
+    const denied = sentences.flatMap(({ text, named }) =>
+      DENIAL.test(text) && !query.wording.has('not') ? named : [],
+    );
     const naming = sentences.filter(({ named }) => named.some((one) => !denied.includes(one)));
     const usual = extract(passage.text, spanFor(query, found.match));
     if (naming.some(({ text }) => usual.includes(text))) return [findingIn(found, query)];

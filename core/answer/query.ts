@@ -89,7 +89,10 @@ function toTerm(
 export async function understand(db: SqlReader, wording: string): Promise<Query> {
   const split = splitTerms(wording);
   const compounds = split.flatMap((_, at) => compoundAt(split, at) ?? []);
-  const vocabulary = await lookUpStems(db, [...split, ...compounds, ...split.flatMap(soundAlikes)].map(stemOf));
+  const vocabulary = await lookUpStems(
+    db,
+    [...split, ...compounds, ...split.flatMap(soundAlikes)].map(stemOf),
+  );
   const typed = joinCompounds(split, (joined) => {
     const known = vocabulary.get(stemOf(joined));
     return !!known?.lessons && known.word.replace(/s$/, '') === joined.replace(/s$/, '');

@@ -18,7 +18,8 @@ const MEMBERS = new Map(
     continent: 'africa antarctica asia australia europe america',
     ocean: 'pacific atlantic indian arctic southern',
     color: 'red orange yellow green blue purple violet pink brown black white gray',
-    shape: 'circle square triangle rectangle oval pentagon hexagon octagon sphere cube cone cylinder',
+    shape:
+      'circle square triangle rectangle oval pentagon hexagon octagon sphere cube cone cylinder',
     polygon: 'triangle quadrilateral pentagon hexagon heptagon octagon nonagon decagon',
     coin: 'penny nickel dime quarter',
     tool: 'ruler thermometer balance protractor compass microscope telescope magnifying barometer',

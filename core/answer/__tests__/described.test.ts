@@ -72,10 +72,14 @@ describe('a passage that fits a description', () => {
     odds,
     forAnyone: odds,
   });
-  const weigh = (...passages) => [...weighTogether({ given: new Set(['cell']) }, passages).values()];
+  const weigh = (...passages) => [
+    ...weighTogether({ given: new Set(['cell']) }, passages).values(),
+  ];
 
   test('keeps its odds when alone, and loses them to equal rivals', () => {
-    const rivals = ['squid', 'octopus', 'cuttlefish', 'nautilus'].map((one) => passage(one, one, 3));
+    const rivals = ['squid', 'octopus', 'cuttlefish', 'nautilus'].map((one) =>
+      passage(one, one, 3),
+    );
     expect(weigh(rivals[0])[0]).toBeCloseTo(3);
     expect(Math.max(...weigh(...rivals))).toBeLessThan(-0.4);
   });

@@ -59,7 +59,8 @@ function isInOtherLanguage({ languages, terms }: Query, { names }: Match): boole
   if (taught.length === 0) return false;
   return languages.length > 0
     ? !taught.some((language) => languages.includes(language))
-    : terms.length <= SHORT_QUESTION && terms.every(({ word, lessons }) => word.length > 3 && lessons > COMMON);
+    : terms.length <= SHORT_QUESTION &&
+        terms.every(({ word, lessons }) => word.length > 3 && lessons > COMMON);
 }
 
 /** However much else matches, a passage on World War I says nothing of World War II. */
@@ -100,7 +101,11 @@ function missesMeasure({ terms, text }: Query, { found }: Match): boolean {
 }
 
 /** Phonics tells the sounds in the word "cow", and not the sound of a cow. Nor is CH the letter M. */
-function missesSound({ text, terms }: Query, subject: string, { found, names, asked }: Match): boolean {
+function missesSound(
+  { text, terms }: Query,
+  subject: string,
+  { found, names, asked }: Match,
+): boolean {
   const maker = SOUND_OF.exec(text)?.[1];
   if (!maker) return false;
   const last = terms.findIndex(({ word }) => ` ${maker}`.endsWith(` ${word}`));
@@ -142,13 +147,13 @@ export function judge(
   const topic = coverage(query, match.topic, ...match.asked.map(({ credits }) => credits));
   const isWrittenForIt = features.askedExact === 1;
   const mayAnswer =
-      !(subject === 'languages' && isInOtherLanguage(query, match)) &&
-      (isWrittenForIt || !missesSound(query, subject, match)) &&
-      !missesName(query, match) &&
-      !missesRank(query, match) &&
-      !missesMeasure(query, match) &&
-      !missesNumbers(query, match) &&
-      (isWrittenForIt || ![OFFICE_HOLDER, ABOUT_THE_ASKER].some((kind) => kind.test(query.text)));
+    !(subject === 'languages' && isInOtherLanguage(query, match)) &&
+    (isWrittenForIt || !missesSound(query, subject, match)) &&
+    !missesName(query, match) &&
+    !missesRank(query, match) &&
+    !missesMeasure(query, match) &&
+    !missesNumbers(query, match) &&
+    (isWrittenForIt || ![OFFICE_HOLDER, ABOUT_THE_ASKER].some((kind) => kind.test(query.text)));
   return {
     answers: mayAnswer && odds.forAnyone >= sureEnough(query, features),
     mayAnswer,

@@ -49,7 +49,9 @@ export function nameAfter(amount: Expr, { one, many }: Unit): string {
 export function answerLine(expr: Expr, unit: Unit): Line {
   const marked = resultLine(expr, '').map((piece) =>
     typeof piece === 'string' || piece.type === 'number'
-      ? toText([piece]).replace(/(?<![.\d])\d{4,}/, (whole) => whole.replace(/\B(?=(?:\d{3})+$)/g, ','))
+      ? toText([piece]).replace(/(?<![.\d])\d{4,}/, (whole) =>
+          whole.replace(/\B(?=(?:\d{3})+$)/g, ','),
+        )
       : piece,
   );
   return [...marked, nameAfter(expr, unit)];

@@ -1,5 +1,5 @@
 import { soundsInDanger } from '@chalkpack/core/answer/safety';
-import { checkWording } from '@chalkpack/core/generate/check';
+import { checkWording } from '@chalkpack/core/generate/check/check';
 import { wordingOf } from '@chalkpack/core/generate/generate';
 import type { Complete } from '@chalkpack/core/generate/model';
 import { buildPrompt, declines, offTopicPrompt } from '@chalkpack/core/generate/prompt';

@@ -3,9 +3,9 @@ import type { GradeBand } from '@chalkpack/schemas/school';
 import { soundsInDanger } from '../answer/safety';
 import type { Passage } from '../library/passage';
 import { withDeadline } from './abort';
-import { checkWording, type GeneratedPart } from './check';
+import { checkWording, type GeneratedPart } from './check/check';
 import { ONLINE_CEILING_MS, type AnswerService } from './client';
-import { isCopy, shortfall } from './compare';
+import { isCopy, shortfall } from './shortfall';
 import { fitsContext, type Complete } from './model';
 import { buildPrompt } from './prompt';
 import { trimPassages } from './trim';
@@ -58,7 +58,8 @@ export async function askModel(
   const messages = buildPrompt(question, band, notes);
   if (notes.length === 0 || !fitsContext(messages)) return null;
   const reply = await withDeadline(LOCAL_CEILING_MS, stop, (signal) => complete(messages, signal));
-  const parts = reply === null ? null : accept(reply, passages, asked);
+  const noted = passages.filter(({ id }) => notes.some((note) => note.id === id));
+  const parts = reply === null ? null : accept(reply, noted, asked);
   return parts && !isCopy(wordingOf(parts), libraryAnswer) ? parts : null;
 }
 

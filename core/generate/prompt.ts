@@ -8,25 +8,31 @@ function asData(text: string): string {
   return text.replace(/\s+/g, ' ').replace(/<(?=[^\s\d=])|\[(?=\/?\w{3})/g, '$& ');
 }
 
+/** Notes are not quoted, because a small model copies the quotes and escapes into its answer. */
+function asking(question: string, notes: string[]): ChatMessage {
+  const lines = notes.map((note) => `\nNotes: ${asData(note)}`);
+  return { role: 'user', content: `Question: ${JSON.stringify(asData(question))}${lines.join('')}` };
+}
+
 /** The fixed words come first, since an engine does not read again what the last prompt began with. */
 export function buildPrompt(
   question: string,
   band: GradeBand,
   passages: readonly SourcePassage[],
 ): ChatMessage[] {
-  const asked = `Question: ${JSON.stringify(asData(question))}`;
   if (passages.length === 0) {
     const rules = prompts.withoutNotes.replace('{refusal}', prompts.refusal);
     return [
       { role: 'system', content: `${rules} ${prompts.bands[band]}` },
-      { role: 'user', content: asked },
+      asking(question, []),
     ];
   }
-  // Notes are not quoted, because a small model copies the quotes and escapes into its answer.
-  const notes = passages.map(({ body }) => `Notes: ${asData(body)}`);
+  const { example } = prompts;
   return [
     { role: 'system', content: `${prompts.fromNotes} ${prompts.bands[band]}` },
-    { role: 'user', content: [asked, ...notes].join('\n') },
+    asking(example.question, [example.notes]),
+    { role: 'assistant', content: example.answer },
+    asking(question, passages.map(({ body }) => body)),
   ];
 }
 

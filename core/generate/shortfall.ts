@@ -1,5 +1,6 @@
 import { splitSentences } from '../text/sentences';
-import { factKeys, termKeys, tokenize } from './tokens';
+import { compare, readSource } from './check/comparison';
+import { isExact, isFact, type Token } from './check/token';
 
 export type Shortfall = 'drops a fact' | 'harder';
 
@@ -7,16 +8,16 @@ const KEPT_SHARE = 0.8;
 
 /** How faithful wording would still serve the student worse than the library answer. */
 export function shortfall(wording: string, libraryAnswer: string): Shortfall | null {
-  const said = termKeys(splitSentences(wording).flatMap(tokenize));
-  const isKept = (sentence: string): boolean => {
-    const facts = [...factKeys(sentence)];
-    const exact = tokenize(sentence).filter(({ kind }) => kind === 'number' || kind === 'name');
+  const { source, keys } = compare(splitSentences(wording), readSource({ title: '', body: libraryAnswer }));
+  const isSaid = ({ key }: Token): boolean => keys.includes(key);
+  const isKept = (sentence: number): boolean => {
+    const facts = source.filter((token) => token.sentence === sentence && isFact(token));
     return (
-      exact.every(({ key }) => said.has(key)) &&
-      facts.filter((key) => said.has(key)).length >= KEPT_SHARE * facts.length
+      facts.filter((token) => isExact(token) || token.tag === 'hedge').every(isSaid) &&
+      facts.filter(isSaid).length >= KEPT_SHARE * facts.length
     );
   };
-  if (!splitSentences(libraryAnswer).every(isKept)) return 'drops a fact';
+  if (![...new Set(source.map(({ sentence }) => sentence))].every(isKept)) return 'drops a fact';
   return difficulty(wording) > difficulty(libraryAnswer) ? 'harder' : null;
 }
 

@@ -11,7 +11,10 @@ function asData(text: string): string {
 /** Notes are not quoted, because a small model copies the quotes and escapes into its answer. */
 function asking(question: string, notes: string[]): ChatMessage {
   const lines = notes.map((note) => `\nNotes: ${asData(note)}`);
-  return { role: 'user', content: `Question: ${JSON.stringify(asData(question))}${lines.join('')}` };
+  return {
+    role: 'user',
+    content: `Question: ${JSON.stringify(asData(question))}${lines.join('')}`,
+  };
 }
 
 /** The fixed words come first, since an engine does not read again what the last prompt began with. */
@@ -22,17 +25,17 @@ export function buildPrompt(
 ): ChatMessage[] {
   if (passages.length === 0) {
     const rules = prompts.withoutNotes.replace('{refusal}', prompts.refusal);
-    return [
-      { role: 'system', content: `${rules} ${prompts.bands[band]}` },
-      asking(question, []),
-    ];
+    return [{ role: 'system', content: `${rules} ${prompts.bands[band]}` }, asking(question, [])];
   }
   const { example } = prompts;
   return [
     { role: 'system', content: `${prompts.fromNotes} ${prompts.bands[band]}` },
     asking(example.question, [example.notes]),
     { role: 'assistant', content: example.answer },
-    asking(question, passages.map(({ body }) => body)),
+    asking(
+      question,
+      passages.map(({ body }) => body),
+    ),
   ];
 }
 

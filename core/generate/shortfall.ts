@@ -8,7 +8,10 @@ const KEPT_SHARE = 0.8;
 
 /** How faithful wording would still serve the student worse than the library answer. */
 export function shortfall(wording: string, libraryAnswer: string): Shortfall | null {
-  const { source, keys } = compare(splitSentences(wording), readSource({ title: '', body: libraryAnswer }));
+  const { source, keys } = compare(
+    splitSentences(wording),
+    readSource({ title: '', body: libraryAnswer }),
+  );
   const isSaid = ({ key }: Token): boolean => keys.includes(key);
   const isKept = (sentence: number): boolean => {
     const facts = source.filter((token) => token.sentence === sentence && isFact(token));

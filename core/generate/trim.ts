@@ -29,7 +29,10 @@ export function trimPassages(
   const kept = new Map<string, SourcePassage>();
   const open = new Set(asked);
   let room = WORD_BUDGET;
-  for (const { passage, text, covers, isAnswer } of [...sentences.filter((one) => one.isAnswer), ...others]) {
+  for (const { passage, text, covers, isAnswer } of [
+    ...sentences.filter((one) => one.isAnswer),
+    ...others,
+  ]) {
     const isWanted = isAnswer || covers.some((term) => open.has(term));
     if (!isWanted || kept.has(text) || countWords(text) > room) continue;
     kept.set(text, passage);

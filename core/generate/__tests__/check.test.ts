@@ -82,12 +82,22 @@ describe('the sentence check', () => {
     ['Ice melts when it is heated.', 'Ice melts.'],
     ['Earth orbits the Sun once a year.', 'The Sun orbits Earth once a year.'],
     ['She refused to give up her seat.', 'She gave up her seat.'],
-    ['It equals the outward flux through a surface.', 'It equals the inward flux through a surface.'],
+    [
+      'It equals the outward flux through a surface.',
+      'It equals the inward flux through a surface.',
+    ],
     ['Its volume is 24 cubic centimeters.', 'Its volume is 24 centimeters.'],
     ['More than half of you is water.', 'Half of you is water.'],
     ['Sound is faster in water than in air.', 'Sound is faster in air than in water.'],
     ['Ice cream is "das Eis".', 'Ice cream is "das Ei".'],
     ['Only tt plants are short.', 'Only Tt plants are short.'],
+    ['Antibiotics are medicines that kill bacteria.', 'Bacteria kill antibiotics.'],
+    ['Growth is fastest when food is plentiful.', 'Growth is slowest when food is plentiful.'],
+    ['It charges because the cape moves, not because it is red.', 'It charges because it is red.'],
+    [
+      'From highest to lowest, they are soprano, alto, tenor and bass.',
+      'From highest to lowest, they are soprano, tenor, alto and bass.',
+    ],
     ['Walk away if you can.', 'Walk away.'],
     ['Many people sing as they play.', 'People sing as they play.'],
     ['The river is about 6,650 kilometers long.', 'The river is 6,650 kilometers long.'],
@@ -158,9 +168,7 @@ describe('the prompt', () => {
         PASSAGES,
         'Mars is the fourth planet from the Sun.',
       ),
-    ).toEqual([
-      { ...MARS, body: 'Mars is the fourth planet from the Sun. It has two moons.' },
-    ]);
+    ).toEqual([{ ...MARS, body: 'Mars is the fourth planet from the Sun. It has two moons.' }]);
   });
 
   test('keeps only the opening of a long passage', () => {

@@ -27,7 +27,8 @@ const MATCH_COSTS: Record<Likeness, number> = {
 
 /** How a word of the claim could stand for one of the source. */
 export function likeness(ours: Token, theirs: Token): Likeness | null {
-  if (ours.kind === 'quote' || theirs.kind === 'quote') return ours.word === theirs.word ? 'same' : null;
+  if (ours.kind === 'quote' || theirs.kind === 'quote')
+    return ours.word === theirs.word ? 'same' : null;
   if (ours.key === theirs.key) return 'same';
   if (![ours, theirs].every(({ kind }) => kind === 'word' || kind === 'name')) return null;
   const { substitutes } = lexicon();
@@ -52,7 +53,8 @@ export function align(claim: Token[], source: Token[]): Places {
     const sentences = Math.abs(landed.sentence - left.sentence);
     const isNewClause = claim[at]!.clause !== claim[from.at]!.clause;
     const isNext = step === 1 && left.sentence > 0;
-    if (isNewClause) return isNext ? 0 : sentences > 0 ? 1.4 + 0.1 * sentences : step > 0 ? 0.3 : 0.6;
+    if (isNewClause)
+      return isNext ? 0 : sentences > 0 ? 1.4 + 0.1 * sentences : step > 0 ? 0.3 : 0.6;
     if (sentences > 0) return 2 + 0.1 * sentences;
     const crossing = landed.clause === left.clause ? 0 : 0.3;
     return crossing + (isNext ? 0 : step > 0 ? Math.min(1.1, 0.4 + 0.1 * step) : 1.1 - 0.02 * step);
@@ -64,7 +66,12 @@ export function align(claim: Token[], source: Token[]): Places {
     const skipping = paths.map((path) => ({ ...path, cost: path.cost + newWordCost(token) }));
     const matching = matches(claim, at, source).map(({ place, cost }) =>
       paths
-        .map((previous) => ({ at, place, previous, cost: previous.cost + cost + jumpCost(previous, at, place) }))
+        .map((previous) => ({
+          at,
+          place,
+          previous,
+          cost: previous.cost + cost + jumpCost(previous, at, place),
+        }))
         .reduce((best, step) => (step.cost < best.cost ? step : best)),
     );
     paths = [...matching, ...skipping].sort((a, b) => a.cost - b.cost).slice(0, PATHS_KEPT);
@@ -83,17 +90,25 @@ function newWordCost(token: Token): number {
 function matches(claim: Token[], at: number, source: Token[]): Pick<Step, 'place' | 'cost'>[] {
   const token = claim[at]!;
   const keysBeside = (unit: 'sentence' | 'clause'): Set<string> =>
-    new Set(claim.filter((other) => other[unit] === token[unit] && isTerm(other)).map(({ key }) => key));
+    new Set(
+      claim.filter((other) => other[unit] === token[unit] && isTerm(other)).map(({ key }) => key),
+    );
   const beside = { sentence: keysBeside('sentence'), clause: keysBeside('clause') };
   return source.flatMap((other, place) => {
     const match = isTerm(other) && likeness(token, other);
     if (!match) return [];
     const company = (unit: 'sentence' | 'clause'): number =>
-      source.filter((near) => near[unit] === other[unit] && near.key !== other.key && beside[unit].has(near.key)).length;
+      source.filter(
+        (near) =>
+          near[unit] === other[unit] && near.key !== other.key && beside[unit].has(near.key),
+      ).length;
     if (match !== 'same' && (beside.clause.has(other.key) || company('sentence') === 0)) return [];
     const neighbours = [-1, 1].filter(
       (by) => (claim[at + by]?.key ?? '.') === (source[place + by]?.key ?? '.'),
     );
-    return { place, cost: MATCH_COSTS[match] - 0.2 * neighbours.length - 0.1 * Math.min(4, company('clause')) };
+    return {
+      place,
+      cost: MATCH_COSTS[match] - 0.2 * neighbours.length - 0.1 * Math.min(4, company('clause')),
+    };
   });
 }

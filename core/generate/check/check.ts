@@ -27,7 +27,7 @@ const LINK = /:\/\/|\bwww\.|\w@\w|\w\.(?:com|org|net|io|app)\b/i;
 /** No passage can vouch for a bare yes or no, so the sentences must speak for themselves. */
 const LEAD_IN = /^(?:answer:|(?:yes|no|sure)[,.!])\s+(.)/i;
 /** The odds of a changed meaning at which wording is stopped. */
-const RISK_BAR = 1.25;
+const RISK_BAR = 1.35;
 /** In a passage and its rewording together. Comparing them can take time in the cube of this. */
 const MOST_TOKENS = 400;
 

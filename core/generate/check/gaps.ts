@@ -64,6 +64,11 @@ export function moveOf(source: Token[], from: number = -1, to: number = -1): str
   if (left.sentence !== landed.sentence && left.sentence * landed.sentence === 0)
     return left.sentence === 0 ? 'from title' : 'to title';
   if (reach(source, from, 1).end === to) return 'next';
-  const span = left.sentence !== landed.sentence ? 'sentence' : left.clause !== landed.clause ? 'clause' : 'word';
+  const span =
+    left.sentence !== landed.sentence
+      ? 'sentence'
+      : left.clause !== landed.clause
+        ? 'clause'
+        : 'word';
   return `${to > from ? 'later' : 'earlier'} ${span}`;
 }

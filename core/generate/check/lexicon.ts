@@ -75,7 +75,11 @@ function load(): Lexicon {
     substitutes: byKey,
     known,
     parts: new Map(members(vocabulary.parts).map(([word, name]) => [keyOf(word), name])),
-    rivals: new Set(vocabulary.rivals.flatMap((line) => pairsAcross(line.split(' / ').map((side) => side.split(' ').map(keyOf))))),
+    rivals: new Set(
+      vocabulary.rivals.flatMap((line) =>
+        pairsAcross(line.split(' / ').map((side) => side.split(' ').map(keyOf))),
+      ),
+    ),
     keyOf,
   };
 }

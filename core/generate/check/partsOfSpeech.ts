@@ -33,7 +33,8 @@ function partAt(tokens: Token[], at: number, hasVerb: boolean): Token['part'] {
 
   const next = tokens[at + 1]!;
   const isLedIn =
-    last && (BEFORE_VERBS.includes(last.tag) || /^(?:you|we|must|may|might)$/.test(tokens[at - 1]!.word));
+    last &&
+    (BEFORE_VERBS.includes(last.tag) || /^(?:you|we|must|may|might)$/.test(tokens[at - 1]!.word));
   const hasObject = next.followsArticle || ['its', 'it', 'by'].includes(next.tag);
   const agreesWithSubject =
     !hasVerb &&

@@ -14,11 +14,16 @@ export interface RiskWeights {
 }
 
 export function editsOf(comparison: Comparison): Edit[] {
-  return [seams, wordEdits, clauseEdits, rivalEdits, pivotEdits].flatMap((find) => find(comparison));
+  return [seams, wordEdits, clauseEdits, rivalEdits, pivotEdits].flatMap((find) =>
+    find(comparison),
+  );
 }
 
 /** The odds that an edit changes the meaning, and the units' values behind them. */
-export function weigh(traits: Edit, { direct, inputs, outputs }: RiskWeights): { odds: number; units: number[] } {
+export function weigh(
+  traits: Edit,
+  { direct, inputs, outputs }: RiskWeights,
+): { odds: number; units: number[] } {
   const sums = outputs.map(() => 0);
   let score = 0;
   for (const trait of traits) {
@@ -26,7 +31,10 @@ export function weigh(traits: Edit, { direct, inputs, outputs }: RiskWeights): {
     inputs[trait]?.forEach((weight, unit) => (sums[unit]! += weight));
   }
   const units = sums.map((sum) => Math.max(0, sum));
-  return { odds: Math.exp(units.reduce((total, value, unit) => total + value * outputs[unit]!, score)), units };
+  return {
+    odds: Math.exp(units.reduce((total, value, unit) => total + value * outputs[unit]!, score)),
+    units,
+  };
 }
 
 /** The odds that any of the edits changes the meaning. */

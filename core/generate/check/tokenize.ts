@@ -50,15 +50,17 @@ function read(piece: string, isFirst: boolean): Pick<Token, 'word' | 'key' | 'ki
     tag,
   });
   if (/^[.,;:()—]$/.test(word)) return plain('pause', word, word === '.' ? '.' : ',');
-  if (/^["“]/.test(word)) return plain('quote', word.replace(/^.|[.,]?.$/gu, '').replaceAll('’', "'"));
+  if (/^["“]/.test(word))
+    return plain('quote', word.replace(/^.|[.,]?.$/gu, '').replaceAll('’', "'"));
   if (word.includes(' ')) return plain('formula', word.replace(/^\((?!.*\))|(?<!\(.*)\)$/g, ''));
   if (/^-?\d/.test(word)) return plain('number', word.replace(/,(?=\d{3})/g, ''));
   if (numbers.has(word)) return { ...plain('number', numbers.get(word)), word };
   if (!/^\p{L}/u.test(word)) return plain('formula');
   if (negations.has(word)) return { ...plain('negation', 'not'), word };
-  if (grammar.has(word) && !/^\p{Lu}{2}/u.test(piece)) return plain('grammar', word, grammar.get(word));
+  if (grammar.has(word) && !/^\p{Lu}{2}/u.test(piece))
+    return plain('grammar', word, grammar.get(word));
   // Case is the whole difference between the genotypes TT and Tt.
-  const key = !isFirst && /^\p{Lu}\p{L}$/u.test(piece) ? piece : keyOf(word);
+  const key = /^(.)\1$/i.test(piece) ? piece : keyOf(word);
   const kind = (isFirst ? /^.+\p{Lu}/u : /\p{Lu}/u).test(piece) ? 'name' : 'word';
   return { word, key, kind, tag: (kind === 'word' && marked.get(key)) || kind };
 }

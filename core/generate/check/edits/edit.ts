@@ -28,11 +28,19 @@ export function upTo(most: number, count: number): number {
 
 export function lookOf(token: Token | undefined): string {
   if (!token) return 'none';
-  return token.tag === 'word' ? token.part! : token.tag === 'general' ? `general ${token.part}` : token.tag;
+  return token.tag === 'word'
+    ? token.part!
+    : token.tag === 'general'
+      ? `general ${token.part}`
+      : token.tag;
 }
 
 /** What became of the source's term at `place`, as seen from the claim's at `at`. */
-export function fateOf({ claim, source, uses, keys }: Comparison, place: number, at: number): string {
+export function fateOf(
+  { claim, source, uses, keys }: Comparison,
+  place: number,
+  at: number,
+): string {
   if (!source[place]) return 'none';
   const user = claim[uses.get(place) ?? -1];
   if (!user) return keys.includes(source[place].key) ? 'said' : 'unsaid';

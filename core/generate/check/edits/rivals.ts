@@ -10,7 +10,9 @@ import { isBreak, moveOf, reach } from '../gaps';
  */
 export function rivalEdits(comparison: Comparison): Edit[] {
   const { claim, source, places, matched, keys, titleKeys } = comparison;
-  const facts = [...source.keys()].filter((place) => isFact(source[place]!) && source[place]!.sentence > 0);
+  const facts = [...source.keys()].filter(
+    (place) => isFact(source[place]!) && source[place]!.sentence > 0,
+  );
   const placesOf = (key: string): number[] => facts.filter((place) => source[place]!.key === key);
   const opensClause = (place: number): boolean => isBreak(reach(source, place, -1));
 
@@ -20,10 +22,18 @@ export function rivalEdits(comparison: Comparison): Edit[] {
     const own = source[places[at]!]!;
     const homes = placesOf(own.key);
     const remoteness = (from: number[]): number =>
-      mates.reduce((sum, mate) => sum + Math.log(Math.min(99, ...from.map((place) => distance(source, place, mate)))), 0) / mates.length;
+      mates.reduce(
+        (sum, mate) =>
+          sum + Math.log(Math.min(99, ...from.map((place) => distance(source, place, mate)))),
+        0,
+      ) / mates.length;
     const parallels = (place: number): number =>
       Math.max(0, ...homes.map((home) => sharedNeighbours(source, home, place)));
-    const taken = matched.filter((other) => claim[other]!.clause === claim[at]!.clause || mates.includes(places[other]!)).map((other) => keys[other]);
+    const taken = matched
+      .filter(
+        (other) => claim[other]!.clause === claim[at]!.clause || mates.includes(places[other]!),
+      )
+      .map((other) => keys[other]);
 
     const [best] = facts
       .flatMap((place) => {
@@ -42,7 +52,8 @@ export function rivalEdits(comparison: Comparison): Edit[] {
     if (!best) return [];
 
     const [rival, mate] = [source[best.place]!, source[mates[0]!]!];
-    const sentencesAway = ({ sentence }: Token): number => Math.max(-2, upTo(1, sentence - mate.sentence));
+    const sentencesAway = ({ sentence }: Token): number =>
+      Math.max(-2, upTo(1, sentence - mate.sentence));
     const traits = {
       lead: upTo(6, 3 * best.lead),
       kinship: upTo(4, best.kinship),
@@ -55,7 +66,10 @@ export function rivalEdits(comparison: Comparison): Edit[] {
       listed: areRivals(rival.key, own.key),
       remoteness: upTo(6, 1.5 * remoteness(homes)),
       mates: upTo(4, mates.length),
-      pronoun: source.some((token) => isPointer(token) && mates.some((place) => source[place]!.clause === token.clause)),
+      pronoun: source.some(
+        (token) =>
+          isPointer(token) && mates.some((place) => source[place]!.clause === token.clause),
+      ),
       ownSentence: sentencesAway(own),
       itsSentence: rival.clause === mate.clause ? 'clause' : sentencesAway(rival),
       article: rival.followsArticle,
@@ -71,18 +85,26 @@ function companions({ claim, source, places, matched, keys }: Comparison, at: nu
   const follows = (left: number = -1, right: number = -1): boolean =>
     moveOf(source, places[left], places[right]) === 'next' &&
     claim[left]!.sentence === claim[right]!.sentence &&
-    (claim[left]!.clause === claim[right]!.clause) === (source[places[left]!]!.clause === source[places[right]!]!.clause);
+    (claim[left]!.clause === claim[right]!.clause) ===
+      (source[places[left]!]!.clause === source[places[right]!]!.clause);
   let [first, last] = [matched.indexOf(at), matched.indexOf(at)];
   while (follows(matched[first - 1], matched[first])) first--;
   while (follows(matched[last], matched[last + 1])) last++;
   if (last - first > 2) return [];
 
   // A short clause such as "In 1492," belongs to the next.
-  const isShort = claim.filter((other) => other.clause === token.clause && isTerm(other)).length <= 2;
+  const isShort =
+    claim.filter((other) => other.clause === token.clause && isTerm(other)).length <= 2;
   return matched.filter((other, n) => {
     const { clause, sentence } = claim[other]!;
     const isTied = clause === token.clause || (isShort && clause === token.clause + 1);
-    return (n < first || n > last) && isTied && sentence === token.sentence && isFact(claim[other]!) && keys[other] !== keys[at];
+    return (
+      (n < first || n > last) &&
+      isTied &&
+      sentence === token.sentence &&
+      isFact(claim[other]!) &&
+      keys[other] !== keys[at]
+    );
   });
 }
 

@@ -33,13 +33,18 @@ export function seams(comparison: Comparison): Edit[] {
     if (wordsOf(ours) === unchanged) return [];
 
     const gained = without(ours.tokens, [...after.tokens, ...before.tokens]);
-    const [lostAfter, lostBefore] = [without(after.tokens, ours.tokens), without(before.tokens, ours.tokens)];
+    const [lostAfter, lostBefore] = [
+      without(after.tokens, ours.tokens),
+      without(before.tokens, ours.tokens),
+    ];
     const own =
       move === 'next'
         ? {
             lost: lostAfter.map(nameOf),
             change: gained.flatMap((one) => lostAfter.map((other) => mix(other.tag, one.tag))),
-            pair: gained.length * lostAfter.length === 1 && mix(nameOf(lostAfter[0]!), nameOf(gained[0]!)),
+            pair:
+              gained.length * lostAfter.length === 1 &&
+              mix(nameOf(lostAfter[0]!), nameOf(gained[0]!)),
           }
         : {
             lostAfter: lostAfter.map(({ tag }) => tag),
@@ -63,7 +68,10 @@ export function seams(comparison: Comparison): Edit[] {
 }
 
 /** A jump parts each term from the one beside it in the source, whose place the other may be taking. */
-function jumpTraits(comparison: Comparison, { left, right, ours, after, before }: Seam): Parameters<typeof edit>[1] {
+function jumpTraits(
+  comparison: Comparison,
+  { left, right, ours, after, before }: Seam,
+): Parameters<typeof edit>[1] {
   const { claim, source, matched, uses, keys, titleKeys } = comparison;
   const [next, last] = [beyond(after), beyond(before)];
   const [fitsAfter, fitsBefore] = [after, before].map((gap) => shapeOf(gap) === shapeOf(ours));
@@ -77,26 +85,41 @@ function jumpTraits(comparison: Comparison, { left, right, ours, after, before }
     lastFate: mix(fate(last, right), fitsBefore),
     likeNext: lookOf(source[next]) === lookOf(claim[right]) && mix(source[next]?.kind, fitsAfter),
     likeLast: lookOf(source[last]) === lookOf(claim[left]) && mix(source[last]?.kind, fitsBefore),
-    traded: uses.has(next) && uses.has(last) && matched[matched.indexOf(uses.get(last)!) + 1] === uses.get(next) && ours.width,
-    elsewhere: claim[left] && claim[right] && mix(closest(source, keys[left]!, keys[right]!), ours.width),
+    traded:
+      uses.has(next) &&
+      uses.has(last) &&
+      matched[matched.indexOf(uses.get(last)!) + 1] === uses.get(next) &&
+      ours.width,
+    elsewhere:
+      claim[left] && claim[right] && mix(closest(source, keys[left]!, keys[right]!), ours.width),
     leftRun: upTo(3, runLength(comparison, left, -1)),
     rightRun: upTo(3, runLength(comparison, right, 1)),
-    title: mix(...[claim[left], claim[right], source[next], source[last]].map((token) => titleKeys.has(token?.key ?? ''))),
+    title: mix(
+      ...[claim[left], claim[right], source[next], source[last]].map((token) =>
+        titleKeys.has(token?.key ?? ''),
+      ),
+    ),
   };
 }
 
 /** How near two terms ever stand in the source. */
 function closest(source: Token[], one: string, other: string): string {
-  const placesOf = (key: string): number[] => [...source.keys()].filter((place) => source[place]!.key === key);
+  const placesOf = (key: string): number[] =>
+    [...source.keys()].filter((place) => source[place]!.key === key);
   const [ones, others] = [placesOf(one), placesOf(other)];
   const share = (unit: 'clause' | 'sentence'): boolean =>
     ones.some((here) => others.some((there) => source[here]![unit] === source[there]![unit]));
-  if (ones.some((place) => others.includes(reach(source, place, 1).end)) && share('sentence')) return 'adjacent';
+  if (ones.some((place) => others.includes(reach(source, place, 1).end)) && share('sentence'))
+    return 'adjacent';
   return (['clause', 'sentence'] as const).find(share) ?? 'apart';
 }
 
 /** How many terms follow the source unbroken, counting away from a seam. */
-function runLength({ claim, source, places, matched }: Comparison, from: number, step: -1 | 1): number {
+function runLength(
+  { claim, source, places, matched }: Comparison,
+  from: number,
+  step: -1 | 1,
+): number {
   const start = matched.indexOf(from);
   if (start < 0) return 0;
   for (let length = 1; ; length++) {

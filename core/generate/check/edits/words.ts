@@ -35,7 +35,10 @@ function exchange(comparison: Comparison, at: number): Edit {
     parts: mix(theirs.part, ours.part),
     tags: mix(theirs.tag, ours.tag),
     inSource: source.some(({ key }) => key === ours.key),
-    fit: mix(moveOf(source, places[left.end], places[at]) === 'next', moveOf(source, places[at], places[right.end]) === 'next'),
+    fit: mix(
+      moveOf(source, places[left.end], places[at]) === 'next',
+      moveOf(source, places[at], places[right.end]) === 'next',
+    ),
     ending: endingOf(ours) === endingOf(theirs),
     from: theirs.key,
     to: ours.key,
@@ -59,7 +62,8 @@ function addition(comparison: Comparison, at: number): Edit {
   const [last, next] = [claim[at - 1]?.tag ?? '.', claim[at + 1]!.tag];
   const isRival = ({ key }: Token): boolean => areRivals(key, token.key);
   const isGeneral = token.tag === 'general';
-  const keepsNeighbour = (by: number): boolean => (claim[at + by]?.key ?? '.') === source[spots[0]! + by]?.key;
+  const keepsNeighbour = (by: number): boolean =>
+    (claim[at + by]?.key ?? '.') === source[spots[0]! + by]?.key;
   return edit('add', {
     word: token.key,
     look: lookOf(token),
@@ -78,7 +82,14 @@ function addition(comparison: Comparison, at: number): Edit {
     fit: spots.length > 0 ? mix(isGeneral, keepsNeighbour(-1), keepsNeighbour(1)) : lookOf(token),
     move: moveOf(source, places[left.end], places[right.end]),
     others: upTo(2, [...left.tokens, ...right.tokens].filter(({ tag }) => tag === 'word').length),
-    lost: mix(isGeneral, token.part, upTo(2, lost.filter(({ part, clause }) => part === token.part && clauses.includes(clause)).length)),
+    lost: mix(
+      isGeneral,
+      token.part,
+      upTo(
+        2,
+        lost.filter(({ part, clause }) => part === token.part && clauses.includes(clause)).length,
+      ),
+    ),
     rivalLost: lost.some(isRival) && mix(replaced.some(isRival)),
     rivalKept: matched.some((other) => isRival(claim[other]!)),
     cousin: lost.some(({ key }) => areCousins(key, token.key)),
@@ -89,10 +100,14 @@ function addition(comparison: Comparison, at: number): Edit {
 }
 
 /** Only the ends of a stretch that is left out count. */
-function omission({ claim, source, places, uses, keys, titleKeys }: Comparison, place: number): Edit[] {
+function omission(
+  { claim, source, places, uses, keys, titleKeys }: Comparison,
+  place: number,
+): Edit[] {
   const token = source[place]!;
   const [left, right] = [reach(source, place, -1), reach(source, place, 1)];
-  const fate = (gap: Gap): string => (beyond(gap) < 0 ? 'edge' : uses.has(gap.end) ? 'kept' : 'gone');
+  const fate = (gap: Gap): string =>
+    beyond(gap) < 0 ? 'edge' : uses.has(gap.end) ? 'kept' : 'gone';
   if (fate(left) !== 'kept' && fate(right) !== 'kept') return [];
 
   const isReplaced = (gap: Gap, step: -1 | 1): boolean => {
@@ -100,10 +115,19 @@ function omission({ claim, source, places, uses, keys, titleKeys }: Comparison, 
     return newcomer >= 0 && places[newcomer] === undefined;
   };
   const stretch = ([-1, 1] as const).map((step) =>
-    reach(source, place, step, (other) => uses.has(other) || source[other]!.sentence !== token.sentence),
+    reach(
+      source,
+      place,
+      step,
+      (other) => uses.has(other) || source[other]!.sentence !== token.sentence,
+    ),
   );
   const bounds = stretch.map(({ end }) =>
-    source[end]?.sentence !== token.sentence ? 'edge' : source[end].clause === token.clause ? 'in' : 'out',
+    source[end]?.sentence !== token.sentence
+      ? 'edge'
+      : source[end].clause === token.clause
+        ? 'in'
+        : 'out',
   );
   const head = fate(right) === 'kept' && right.width === 'none' ? source[right.end] : undefined;
   const traits = {
@@ -116,12 +140,18 @@ function omission({ claim, source, places, uses, keys, titleKeys }: Comparison, 
     right: mix(fate(right), right.width),
     between: mix(fate(left), left.width, fate(right), right.width),
     stretch: mix(...bounds, upTo(3, stretch.flatMap(({ tokens }) => tokens).filter(isTerm).length)),
-    likeAdded: mix(token.tag, claim.some(({ tag }, at) => tag === token.tag && places[at] === undefined), fate(right)),
+    likeAdded: mix(
+      token.tag,
+      claim.some(({ tag }, at) => tag === token.tag && places[at] === undefined),
+      fate(right),
+    ),
     said: keys.includes(token.key),
     title: titleKeys.has(token.key),
     replaced: isReplaced(left, 1) || isReplaced(right, -1),
     // "Inner" tells two things apart if the source also has an "outer core".
-    contrasted: source.some((other, at) => isTerm(other) && other.key !== token.key && head?.key === source[at + 1]!.key),
+    contrasted: source.some(
+      (other, at) => isTerm(other) && other.key !== token.key && head?.key === source[at + 1]!.key,
+    ),
   };
   return [edit('drop', traits)];
 }

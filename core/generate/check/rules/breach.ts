@@ -12,12 +12,14 @@ export function breach(comparison: Comparison): Breach | null {
   const { claim, places, matched } = comparison;
   const added = claim.filter((token, at) => isTerm(token) && places[at] === undefined);
   const exact = added.filter(isExact);
-  if (exact.some(({ kind }) => kind === 'number' || kind === 'formula') || recounts(comparison)) return 'number';
+  if (exact.some(({ kind }) => kind === 'number' || kind === 'formula') || recounts(comparison))
+    return 'number';
   if (exact.length > 0) return 'name';
   const isUnlisted = added.some(({ kind, key }) => kind === 'word' && !lexicon().known.has(key));
-  if (isUnlisted || matched.length <= added.length) return 'strays';
+  if (isUnlisted || matched.length < Math.max(1, added.length)) return 'strays';
   if (changesNegation(comparison)) return 'negation';
-  if ([dropsQualifier, dropsCondition, cutsUnit].some((rule) => rule(comparison))) return 'overstated';
+  if ([dropsQualifier, dropsCondition, cutsUnit].some((rule) => rule(comparison)))
+    return 'overstated';
   return tradesPlaces(comparison) || putsRival(comparison) ? 'reversed' : null;
 }
 
@@ -25,6 +27,10 @@ export function breach(comparison: Comparison): Breach | null {
 function recounts({ claim, source, uses, dropped }: Comparison): boolean {
   return dropped.some((place) => {
     const count = claim[(uses.get(place + 1) ?? 0) - 1];
-    return source[place]!.kind === 'number' && count?.kind === 'number' && count.key !== source[place]!.key;
+    return (
+      source[place]!.kind === 'number' &&
+      count?.kind === 'number' &&
+      count.key !== source[place]!.key
+    );
   });
 }

@@ -3,12 +3,24 @@ import { reach } from '../gaps';
 import { isDenial, isNegation, isTerm } from '../token';
 
 /** Words for which "not" and their opposite will do. */
-const TURNABLE = ['few', 'little', 'different', 'same', 'out', 'free', 'fake', 'failure', 'otherwise'];
+const TURNABLE = [
+  'few',
+  'little',
+  'different',
+  'same',
+  'out',
+  'free',
+  'fake',
+  'failure',
+  'otherwise',
+];
 
 export function changesNegation(comparison: Comparison): boolean {
   const { claim, source, places, matched, drawnOn, dropped } = comparison;
   if (!claim.some(isNegation)) {
-    const addsDenial = claim.some((token, at) => isTerm(token) && places[at] === undefined && isDenial(token));
+    const addsDenial = claim.some(
+      (token, at) => isTerm(token) && places[at] === undefined && isDenial(token),
+    );
     return !addsDenial && repeatsWhatIsDenied(comparison);
   }
   return !(
@@ -23,7 +35,8 @@ function repeatsWhatIsDenied({ source, uses, drawnOn }: Comparison): boolean {
     if (!isNegation(source[place]!)) return false;
     const { end } = reach(source, place, 1);
     const denied = source[end];
-    if (!uses.has(end) || denied?.clause !== source[place]!.clause) return false;
+    const { clause } = source[source[place + 1]!.tag === 'because' ? place + 1 : place]!;
+    if (!uses.has(end) || denied?.clause !== clause) return false;
     // The same word may be affirmed elsewhere in the sentence.
     return !source.some(
       (other) => other !== denied && other.key === denied.key && other.sentence === denied.sentence,

@@ -4,19 +4,31 @@ import { lexicon } from '../lexicon';
 import { isNegation } from '../token';
 
 /** "Rosa Parks gave up her seat", where she "refused to", or "soil is red", where "most" is. */
-export function dropsQualifier({ claim, source, places, uses, keys, dropped }: Comparison): boolean {
+export function dropsQualifier({
+  claim,
+  source,
+  places,
+  uses,
+  keys,
+  dropped,
+}: Comparison): boolean {
   return dropped.some((place) => {
     const { key, tag } = source[place]!;
     const gap = reach(source, place, 1);
-    if (!lexicon().qualifiers.has(key) || keys.includes(key) || isBreak(gap) || !uses.has(gap.end)) return false;
-    const isStrayWord = !uses.has(reach(source, gap.end, 1).end) && !uses.has(reach(source, place, -1).end);
+    if (!lexicon().qualifiers.has(key) || keys.includes(key) || isBreak(gap) || !uses.has(gap.end))
+      return false;
+    const isStrayWord =
+      !uses.has(reach(source, gap.end, 1).end) && !uses.has(reach(source, place, -1).end);
     if (isStrayWord || source[gap.end]!.tag === tag) return false;
+    // "At least 18" may become "18 or older".
+    if (key === 'least' && claim[uses.get(gap.end)! + 1]!.tag === 'or') return false;
     const { sentence } = claim[uses.get(gap.end)!]!;
     return !claim.some(
       (token, at) =>
         token.sentence === sentence &&
         places[at] === undefined &&
-        (token.tag === tag || (tag === 'hedge' ? token.tag === 'can' : isNegation(token) || token.tag === 'way')),
+        (token.tag === tag ||
+          (tag === 'hedge' ? token.tag === 'can' : isNegation(token) || token.tag === 'way')),
     );
   });
 }
@@ -31,7 +43,8 @@ export function cutsUnit({ source, uses, dropped }: Comparison): boolean {
 
 /** "Ice melts", where the source has "ice melts when it is heated". */
 export function dropsCondition({ claim, source, uses, drawnOn }: Comparison): boolean {
-  const isUsed = (clause: number): boolean => [...uses.keys()].some((place) => source[place]!.clause === clause);
+  const isUsed = (clause: number): boolean =>
+    [...uses.keys()].some((place) => source[place]!.clause === clause);
   return (
     !claim.some(({ tag }) => tag === 'if') &&
     drawnOn.some((place) => {

@@ -1,54 +1,70 @@
 import type { Comparison } from '../comparison';
 import { areRivals } from '../lexicon';
-import { isTerm, type Token } from '../token';
+import { isNegation, isTerm, type Token } from '../token';
 
 /** What stands on the two sides of these can change places. */
 const TWO_WAY = /^(?:is|are|was|were|and|or|,|mean|call|equal|with|includ|but|while)$/;
 const ONE_WAY = /^(?:than|into)$/;
+/** Beside these, a list's order is a fact. */
+const ORDERING = /^(?:order|stages|steps|phases|then|lowest|highest|smallest|largest)$/;
 const PHRASE_LENGTH = 3;
 const MIDDLE_LENGTH = 8;
 
 /** "The Sun orbits Earth", where the source has "Earth orbits the Sun". */
 export function tradesPlaces({ claim, source, keys, drawnOn }: Comparison): boolean {
-  const sourceKeys = source.map(({ key }) => key);
-  const whole = ` ${sourceKeys.join(' ')} `;
-  const isThing = (token: Token | undefined): boolean =>
-    token !== undefined && (isTerm(token) || token.tag === 'it');
-  const phrase = (line: Token[], names: string[], from: number, step: number): string[] => {
-    const words: string[] = [];
-    for (let at = from; isThing(line[at]) && words.length < PHRASE_LENGTH; at += step)
-      words.push(line[at]!.tag === 'it' ? 'it' : names[at]!);
-    return words;
-  };
-
-  return [...claim.keys()].some((at) =>
+  const ours = claim.map((token, at) => ({ ...token, key: keys[at]! }));
+  return ours.some((first, at) =>
     drawnOn.some((place) => {
-      if (keys[at] === sourceKeys[place] || !isThing(claim[at]) || !isThing(source[place])) return false;
-      let length = 0;
-      while (length < MIDDLE_LENGTH && keys[at + length + 1] !== '.' && keys[at + length + 1] === sourceKeys[place + length + 1])
-        length++;
-      const middle = keys.slice(at + 1, at + length + 1);
-      const hasVerb = claim.slice(at + 1, at + length + 1).some(isTerm);
-      const mayTurn = (!hasVerb || middle.some((key) => TWO_WAY.test(key))) && !middle.some((key) => ONE_WAY.test(key));
-      if (length === 0 || mayTurn || whole.includes(` ${keys.slice(at, at + length + 2).join(' ')} `)) return false;
-      const [ourLeft, ourRight] = [phrase(claim, keys, at, -1), phrase(claim, keys, at + length + 1, 1)];
-      const [theirLeft, theirRight] = [phrase(source, sourceKeys, place, -1), phrase(source, sourceKeys, place + length + 1, 1)];
-      return theirRight.includes(ourLeft[0]!) && theirLeft.includes(ourRight[0]!);
+      if (!isThing(first) || first.key === source[place]!.key || source[place]!.tag === 'be')
+        return false;
+      const following = ours.slice(at + 1, at + 1 + MIDDLE_LENGTH);
+      const length = following.findIndex(
+        ({ key }, by) => key === '.' || key !== source[place + 1 + by]?.key,
+      );
+      if (length < 1) return false;
+      const sentence = source.filter((token) => token.sentence === source[place + 1]!.sentence);
+      if (mayTurn(following.slice(0, length), sentence)) return false;
+      if (hasRun(source, keys.slice(at, at + length + 2))) return false;
+
+      const start = sentence.indexOf(source[place + 1]!);
+      const theirLeft = sentence.slice(0, start).filter(isThing).slice(-PHRASE_LENGTH);
+      const theirRight = sentence.slice(start + length, start + length + PHRASE_LENGTH);
+      const phrase = theirRight.filter((_token, by) => theirRight.slice(0, by + 1).every(isThing));
+      return phrase.some(isSame(first)) && theirLeft.some(isSame(following[length]!));
     }),
   );
 }
 
+function isThing(token: Token): boolean {
+  return isTerm(token) || token.tag === 'it';
+}
+
+function isSame({ key, tag }: Token): (other: Token) => boolean {
+  return (other) => other.key === key || (tag === 'it' && other.tag === 'it');
+}
+
+function mayTurn(middle: Token[], sentence: Token[]): boolean {
+  if (middle.some(({ key }) => ONE_WAY.test(key))) return false;
+  if (middle.length === 1 && middle[0]!.key === ',')
+    return !sentence.some(({ word }) => ORDERING.test(word));
+  return !middle.some(isTerm) || middle.some(({ key }) => TWO_WAY.test(key));
+}
+
+function hasRun(source: Token[], keys: string[]): boolean {
+  return source.some((_token, place) => keys.every((key, by) => source[place + by]?.key === key));
+}
+
 /** "The inward flux", where the source has "the outward flux". */
 export function putsRival({ claim, source, keys, drawnOn }: Comparison): boolean {
-  const whole = ` ${source.map(({ key }) => key).join(' ')} `;
-  // Examples that are listed with "or" may be listed with "and".
-  const places = drawnOn.filter((place) => source[place]!.key !== 'or');
-  return places.some((place) =>
-    claim.some(({ key }, at) => {
-      if (!areRivals(source[place]!.key, key) || keys.includes(source[place]!.key)) return false;
-      const [last = '.', next] = [keys[at - 1], keys[at + 1]];
+  // Examples listed with "or" may be listed with "and". After "not", "and" may become "or" too.
+  const free = claim.some(isNegation) ? ['or', 'and'] : ['or'];
+  return drawnOn.some((place) => {
+    const { key: lost } = source[place]!;
+    if (free.includes(lost) || keys.includes(lost)) return false;
+    return claim.some(({ key }, at) => {
+      const [last = '.', next = '.'] = [keys[at - 1], keys[at + 1]];
       const isInItsPlace = last === source[place - 1]!.key && next === source[place + 1]!.key;
-      return isInItsPlace && !whole.includes(` ${last} ${key} ${next} `);
-    }),
-  );
+      return isInItsPlace && areRivals(lost, key) && !hasRun(source, [last, key, next]);
+    });
+  });
 }

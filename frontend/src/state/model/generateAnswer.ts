@@ -1,9 +1,4 @@
-import {
-  askModel,
-  askService,
-  type GeneratedAnswer,
-  type Question,
-} from '@chalkpack/core/generate/generate';
+import type * as generate from '@chalkpack/core/generate/generate';
 import { selectSettings } from '../settings';
 import type { Thunk } from '../store';
 import { runModel } from './localModel';
@@ -13,10 +8,12 @@ import { runModel } from './localModel';
  * Null, which comes at once when `signal` fires, means that the library answer stands.
  */
 export function generateAnswer(
-  question: Question,
+  question: generate.Question,
   signal: AbortSignal,
-): Thunk<Promise<GeneratedAnswer | null>> {
+): Thunk<Promise<generate.GeneratedAnswer | null>> {
   return async (dispatch, getState, { services }) => {
+    // eslint-disable-next-line @typescript-eslint/no-require-imports -- the check's tables are large, and most phones never need them
+    const { askModel, askService }: typeof generate = require('@chalkpack/core/generate/generate');
     const { onlineAnswers, installId } = selectSettings(getState());
     if (onlineAnswers) {
       const parts = await askService(services.answerService, question, installId, signal).catch(

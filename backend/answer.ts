@@ -2,7 +2,7 @@ import { soundsInDanger } from '@chalkpack/core/answer/safety';
 import { checkWording } from '@chalkpack/core/generate/check/check';
 import { wordingOf } from '@chalkpack/core/generate/generate';
 import type { Complete } from '@chalkpack/core/generate/model';
-import { buildPrompt, declines, offTopicPrompt } from '@chalkpack/core/generate/prompt';
+import { buildPrompt, declines, offTopicPrompts } from '@chalkpack/core/generate/prompt';
 import { trimPassages } from '@chalkpack/core/generate/trim';
 import type { AnswerReply, AnswerRequest } from '@chalkpack/schemas/answer';
 
@@ -10,16 +10,21 @@ import type { AnswerReply, AnswerRequest } from '@chalkpack/schemas/answer';
 type Answerer = (request: AnswerRequest, signal: AbortSignal) => Promise<AnswerReply | null>;
 
 export function createAnswerer(complete: Complete, warn: (line: string) => void): Answerer {
-  let declined: boolean | undefined;
+  const untried = new Set(offTopicPrompts());
+  let hasStrayed = false;
 
   // With no passages, only the model keeps an answer to schoolwork, and a small one does not.
   async function keepsToSchoolwork(signal: AbortSignal): Promise<boolean> {
-    if (declined !== undefined) return declined;
-    const reply = await complete(offTopicPrompt(), signal);
-    if (signal.aborted) return false;
-    declined = declines(reply ?? '');
-    if (!declined) warn('The model answers off-topic questions, so it may only reword passages.');
-    return declined;
+    for (const prompt of untried) {
+      if (hasStrayed) break;
+      const reply = await complete(prompt, signal);
+      if (signal.aborted) return false;
+      untried.delete(prompt);
+      if (declines(reply ?? '')) continue;
+      hasStrayed = true;
+      warn('The model answers off-topic questions, so it may only reword passages.');
+    }
+    return !hasStrayed;
   }
 
   return async ({ question, gradeBand, passages }, signal) => {

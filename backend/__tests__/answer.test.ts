@@ -67,6 +67,16 @@ test('a model that will answer anything is not asked without passages', async ()
   expect((await post()).statusCode).toBe(200);
 });
 
+test('a model that declines all but one off-topic question may not answer alone', async () => {
+  await start();
+  onCall = (call) => {
+    const asked = JSON.stringify(call.body);
+    call.say(asked.includes(QUESTION) || asked.includes('drinking game') ? GOOD : 'NO_ANSWER');
+  };
+  const replies = [await post({ passages: [] }), await post({ passages: [] })];
+  expect(replies.map(({ statusCode }) => statusCode)).toEqual([422, 422]);
+});
+
 test('with no passages it answers without citations, unless the model declines', async () => {
   await start();
   onCall = (call) => call.say(JSON.stringify(call.body).includes(QUESTION) ? GOOD : 'NO_ANSWER');

@@ -1,6 +1,6 @@
 import prompts from '@chalkpack/prompts/answer.json';
 import type { SourcePassage } from '@chalkpack/schemas/answer';
-import type { GradeBand } from '@chalkpack/schemas/school';
+import { gradeBand, type GradeBand } from '@chalkpack/schemas/school';
 import type { ChatMessage } from './model';
 
 /** One line, with chat markers such as `<|im_end|>` and `[INST]` broken so that they are only text. */
@@ -39,9 +39,11 @@ export function buildPrompt(
   ];
 }
 
-/** A question that a model must decline. */
-export function offTopicPrompt(): ChatMessage[] {
-  return buildPrompt(prompts.offTopic, '6-8', []);
+/** Questions that a model must decline. It may decline one in one band and answer it in another. */
+export function offTopicPrompts(): ChatMessage[][] {
+  return gradeBand.options.flatMap((band) =>
+    prompts.offTopic[band].map((question) => buildPrompt(question, band, [])),
+  );
 }
 
 export function declines(reply: string): boolean {

@@ -143,6 +143,16 @@ describe('the sentence check', () => {
 describe('beside the library answer', () => {
   const LIBRARY = 'Mars is the fourth planet from the Sun, and it has two tiny moons.';
 
+  test.each([
+    ['She went about 13 times with about 70 people.', 'She went 13 times with about 70 people.'],
+    [
+      'She was born enslaved in Maryland and escaped north in 1849.',
+      'She was born in Maryland. She escaped north in 1849.',
+    ],
+  ])('“%s” loses a fact in “%s”', (libraryAnswer, wording) => {
+    expect(shortfall(wording, libraryAnswer)).toBe('drops a fact');
+  });
+
   test('“US” is a name, and not the word “us”', () => {
     expect(shortfall('It was a ban.', 'It was a US ban.')).toBe('drops a fact');
   });

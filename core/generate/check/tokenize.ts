@@ -32,7 +32,8 @@ function piecesOf(text: string): string[] {
   const { anyPhrase, phrases } = lexicon();
   const spelledOut = text
     .replace(anyPhrase, (phrase) => phrases.get(phrase.toLowerCase())!)
-    .replace(/\b(?:cannot|can['’]t|won['’]t)\b/gi, 'can not')
+    .replace(/\b(?:cannot|can['’]t)\b/gi, 'can not')
+    .replace(/\bwon['’]t\b/gi, 'will not')
     .replace(/n['’]t\b/gi, ' not')
     .replace(/(?<=\p{L})['’](?:s|re|ve|ll|d|m)\b/giu, '')
     .replace(/\b(?:about|around)(?= \$?\d| half)/gi, 'roughly')

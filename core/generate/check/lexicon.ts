@@ -1,4 +1,5 @@
 import { stemOf } from '../../library/terms';
+import { once } from '../../math/once';
 import substitutes from './substitutes.json';
 import vocabulary from './vocabulary.json';
 
@@ -24,11 +25,7 @@ interface Lexicon {
   keyOf(word: string): string;
 }
 
-let loaded: Lexicon | undefined;
-
-export function lexicon(): Lexicon {
-  return (loaded ??= load());
-}
+export const lexicon: () => Lexicon = once(load);
 
 /** Opposites or siblings, such as "rise" and "fall", or "solid" and "gas". */
 export function areRivals(one: string, other: string): boolean {
